@@ -1,0 +1,17 @@
+export const microphoneActions = {
+  INPUT_CHOSEN: 'MICROPHONE_INPUT_CHOSEN',
+  OPENED: 'MICROPHONE_OPENED',
+  INPUTS_CHANGED: 'MICROPHONE_INPUTS_CHANGED',
+  LEVEL_MEASURED: 'MICROPHONE_LEVEL_MEASURED',
+  LOST: 'MICROPHONE_LOST',
+
+  choose: inputId => ({ type: microphoneActions.INPUT_CHOSEN, payload: { inputId } }),
+
+  opened: ({ inputs, inputId, canChoose }) => ({ type: microphoneActions.OPENED, payload: { inputs, inputId, canChoose } }),
+
+  inputsChanged: inputs => ({ type: microphoneActions.INPUTS_CHANGED, payload: { inputs } }),
+
+  levelMeasured: dbfs => ({ type: microphoneActions.LEVEL_MEASURED, payload: { dbfs } }),
+
+  lost: error => ({ type: microphoneActions.LOST, payload: { error } })
+}
