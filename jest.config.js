@@ -6,7 +6,7 @@ const phone = (platform, testMatch) => ({
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   resolver: '<rootDir>/configs/jest-resolver.js',
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  setupFiles: ['<rootDir>/test/support/phone/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/phone/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED})`],
   testMatch
 })
