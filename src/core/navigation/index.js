@@ -1,0 +1,5 @@
+export { navigationActions } from './actions'
+export { screenReducer } from './reducer'
+export { navigationSagas } from './sagas'
+export { getScreen } from './selectors'
+export { navigationService } from './service'

@@ -1,0 +1,10 @@
+export { projectFile, takeFile } from '@core/reel/paths'
+
+export { projectActions } from './actions'
+export { AiDraft, AudioEdit, CaptionLine, CaptionTrack, Clip, Look, Project, Script, Take, TextOverlay, Voiceover } from './entities'
+export { withoutLens } from './footage'
+export { LIMITS } from './limits'
+export { createProjectReducer, summariesReducer } from './reducer'
+export { projectSagas } from './sagas'
+export { changeStoredProject, saveProject } from './saving'
+export { getPlan, getProject, getReelList, getTimeline } from './selectors'

@@ -1,0 +1,33 @@
+import { all, call, delay, put } from 'redux-saga/effects'
+
+import { lifecycleSagas } from './lifecycle'
+import { navigationSagas } from './navigation'
+import { noticeActions } from './notices'
+import { projectSagas } from './projects'
+import { settingsSagas } from './settings'
+
+const RESTART_MS = 1000
+
+const sagas = [
+  ...lifecycleSagas,
+  ...navigationSagas,
+  ...projectSagas,
+  ...settingsSagas
+]
+
+// An uncaught error would otherwise end every saga, and with them recording and saving.
+function * keepRunning (forked) {
+  while (true) {
+    try {
+      return yield call(function * () { yield forked })
+    } catch (error) {
+      console.error(error)
+      yield put(noticeActions.show(`Something went wrong. ${error.message}`))
+      yield delay(RESTART_MS)
+    }
+  }
+}
+
+export function * rootSaga () {
+  yield all(sagas.map(forked => call(keepRunning, forked)))
+}

@@ -1,0 +1,4 @@
+export { settingsActions } from './actions'
+export { settingsReducer } from './reducer'
+export { loadSettings, settingsSagas } from './sagas'
+export { getSettings } from './selectors'

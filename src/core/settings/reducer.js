@@ -1,0 +1,23 @@
+import { Record } from 'immutable'
+
+import { settingsActions } from './actions'
+
+const Settings = Record({
+  defaultLimitSec: 60,
+  palmEnabled: true,
+  countdownSec: 3,
+  prompterEnabled: true,
+
+  captionDefaults: {},
+  prompterDefaults: {}
+}, 'Settings')
+
+export function settingsReducer (state = Settings(), { type, payload }) {
+  switch (type) {
+    case settingsActions.SETTINGS_LOADED:
+    case settingsActions.SETTINGS_CHANGED:
+      return state.merge(payload)
+    default:
+      return state
+  }
+}
