@@ -1,0 +1,1 @@
+export { NoticeStack } from './notice-stack'

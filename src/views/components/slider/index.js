@@ -1,0 +1,2 @@
+export { adjustable } from './adjustable'
+export { Slider } from './slider'

@@ -1,0 +1,1 @@
+export { StayAwake } from './stay-awake'

@@ -1,0 +1,1 @@
+export { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake'

@@ -1,0 +1,2 @@
+export { StoredImage } from './stored-image'
+export { useFileUri } from './use-file-uri'

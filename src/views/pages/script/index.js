@@ -1,0 +1,3 @@
+import { PageFrame } from '@layouts/page-frame'
+
+export const ScriptPage = () => <PageFrame title='Script' />
