@@ -60,6 +60,7 @@ function refuseToReplace (file) {
 }
 
 const library = {
+  __esModule: true,
   DocumentDirectoryPath: disk.documents,
   CachesDirectoryPath: disk.caches,
   get MainBundlePath () { return isIos() ? disk.bundle : undefined },
