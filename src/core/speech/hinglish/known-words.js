@@ -1,0 +1,60 @@
+// Looks words up in the lists. Matching is by spelling, never by sound: by sound, बेटी would be "betty".
+import { COMMON_ENGLISH } from './common-english'
+import { CREATOR_WORDS } from './creator-words'
+import { EVERYDAY_WORDS } from './everyday-words'
+import { readPairs } from './pairs'
+
+/** Removes the differences that writers do not agree on: the nukta of a borrowed sound, and how a nasal is written. */
+const fold = word => word.replace(/([^डढ])़/g, '$1').replace(/ँ|[नण]्(?=[क-घच-झट-ढत-धफसश])|म्(?=[पफब])/g, 'ं')
+
+/** Longer borrowed words also vary in their vowels, and are too long to be mistaken for Hindi. */
+const foldVowels = word => word.length < 5
+  ? word
+  : word.replace(/ी/g, 'ि').replace(/ई/g, 'इ').replace(/ू/g, 'ु').replace(/ॉ/g, 'ा').replace(/ऑ/g, 'आ')
+
+const index = (text, toKey) => new Map(Object.entries(readPairs(text)).map(([word, spelling]) => [toKey(word), spelling]))
+
+const englishKey = word => foldVowels(fold(word))
+
+const HINDI = index(EVERYDAY_WORDS, fold)
+const ENGLISH = index(COMMON_ENGLISH + CREATOR_WORDS, englishKey)
+
+const plural = word => /(s|x|ch|sh)$/.test(word) ? `${word}es` : word.replace(/([^aeiou])y$/, '$1ie') + 's'
+const join = ending => word => word.replace(/e$/, '') + ending
+
+// What can follow an English word, and how that is written.
+const ENDINGS = [
+  [/(्स|्ज|ेस|ेज|स|ज)$/, plural],
+  [/िंग$/, join('ing')],
+  [/(ेड|्ड)$/, join('ed')],
+  [/र्स$/, join('ers')],
+  [/र$/, join('er')],
+  [/ली$/, word => `${word}ly`],
+  [/मेंट$/, word => `${word}ment`],
+  [/ों$/, word => `${word}on`]
+]
+
+// A shorter stem with an ending is too often a Hindi word by chance.
+const SHORTEST_STEM = 3
+
+function findInflected (word) {
+  for (const [ending, inflect] of ENDINGS) {
+    const stem = word.replace(ending, '')
+    const english = stem !== word && stem.length >= SHORTEST_STEM && ENGLISH.get(englishKey(stem))
+    if (english) return inflect(english)
+  }
+}
+
+/** Two listed words written as one, such as फेसवॉश. */
+function findCompound (word) {
+  for (let at = SHORTEST_STEM; at <= Math.min(word.length - SHORTEST_STEM, 12); at++) {
+    const first = ENGLISH.get(englishKey(word.slice(0, at)))
+    const second = first && (ENGLISH.get(englishKey(word.slice(at))) ?? findInflected(word.slice(at)))
+    if (second) return first + second
+  }
+}
+
+export function findKnown (written) {
+  const word = fold(written)
+  return HINDI.get(word) ?? ENGLISH.get(englishKey(word)) ?? findInflected(word) ?? findCompound(word)
+}
