@@ -2,6 +2,7 @@
 const { cpSync, mkdirSync, readFileSync, writeFileSync } = require('node:fs')
 const path = require('node:path')
 
+const { licenceText } = require('./licences')
 const { root } = require('./programs')
 
 const COPIED = {
@@ -41,6 +42,7 @@ function gatherAssets (folder) {
     mkdirSync(path.dirname(path.join(folder, name)), { recursive: true })
     writeFileSync(path.join(folder, name), unpack(pack, path.basename(name)))
   }
+  writeFileSync(path.join(folder, 'licences.txt'), licenceText())
 }
 
 module.exports = { gatherAssets }
