@@ -1,19 +1,23 @@
 import { combineReducers } from 'redux'
 
+import { historyReducer, trackHistory } from './history'
 import { lifecycleReducer } from './lifecycle'
 import { screenReducer } from './navigation'
 import { noticesReducer } from './notices'
+import { overlayEdits } from './overlays'
 import { createProjectReducer, summariesReducer } from './projects'
 import { settingsReducer } from './settings'
 
 const projectEdits = [
+  overlayEdits
 ]
 
-export const rootReducer = combineReducers({
+export const rootReducer = trackHistory(combineReducers({
+  history: historyReducer,
   lifecycle: lifecycleReducer,
   notices: noticesReducer,
   project: createProjectReducer(projectEdits),
   screen: screenReducer,
   settings: settingsReducer,
   summaries: summariesReducer
-})
+}))

@@ -1,16 +1,20 @@
 import { all, call, delay, put } from 'redux-saga/effects'
 
+import { historySagas } from './history'
 import { lifecycleSagas } from './lifecycle'
 import { navigationSagas } from './navigation'
 import { noticeActions } from './notices'
+import { overlaySagas } from './overlays'
 import { projectSagas } from './projects'
 import { settingsSagas } from './settings'
 
 const RESTART_MS = 1000
 
 const sagas = [
+  ...historySagas,
   ...lifecycleSagas,
   ...navigationSagas,
+  ...overlaySagas,
   ...projectSagas,
   ...settingsSagas
 ]

@@ -91,6 +91,6 @@ export const projectService = {
 
   remove: id => inTurn(async () => {
     await files.remove(projectFolder(id))
-    await Promise.all(['script', 'look', 'history'].map(part => records.remove(`${part}/${id}`)))
+    await Promise.all(['script', 'look'].map(part => records.remove(`${part}/${id}`)))
   })
 }

@@ -1,5 +1,5 @@
 export { v4 as newId } from 'uuid'
 
 export { failure } from './failure'
-export { formatCount, formatDuration } from './format'
+export { formatBytes, formatCount, formatDuration, formatSeconds, formatTenths } from './format'
 export { createQueue } from './queue'

@@ -1,0 +1,35 @@
+import { call, fork, put, select, takeEvery } from 'redux-saga/effects'
+
+import { noticeActions } from '@core/notices'
+import { projectActions } from '@core/projects'
+
+import { historyActions } from './actions'
+import { getHistory } from './selectors'
+import { historyService } from './service'
+
+const CHANGES = [historyActions.UNDONE, historyActions.REDONE, historyActions.HISTORY_LOADED]
+
+const endsStep = ({ type, meta }) => CHANGES.includes(type) || Boolean(meta?.undoable && !meta.ongoing)
+
+function * loadHistory ({ payload: { project } }) {
+  const { stack, cursor } = yield call(historyService.load, project.id)
+  yield put(historyActions.loaded(project.id, stack, cursor))
+}
+
+function * saveHistory () {
+  const history = yield select(getHistory)
+  if (!history.isLoaded || history.stack.isEmpty()) return
+  try {
+    yield call(historyService.save, history)
+  } catch (error) {
+    yield put(noticeActions.show(`This edit cannot be undone once the app is closed. ${error.message}`))
+  }
+}
+
+function * watchHistory () {
+  yield takeEvery(projectActions.PROJECT_OPENED, loadHistory)
+  yield takeEvery(endsStep, saveHistory)
+  yield takeEvery(projectActions.PROJECT_DELETED, ({ payload }) => historyService.remove(payload.id))
+}
+
+export const historySagas = [fork(watchHistory)]
