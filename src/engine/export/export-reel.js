@@ -1,0 +1,80 @@
+import { countFrames, EXPORT_SIZES, frameStartMs } from '@core/reel/output'
+
+import { createFootage } from '../media'
+import { readScenes } from '../picture/scenes'
+import { drawStill, requireFootage } from '../picture/still'
+import { createMixer } from '../sound'
+import { chooseEncoding } from './encoder'
+import { hirePainters } from './painters'
+import { createReelFile } from './reel-file'
+
+const COVER_WIDTH = 720
+const SOUND_WINDOW_SECONDS = 2
+
+/** For a promise that is awaited later, or never if something else fails first. */
+function held (promise) {
+  promise.catch(() => {})
+  return promise
+}
+
+const aborting = signal => held(new Promise((resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason))))
+
+/** The reel's finished frames in order, with several being painted at a time. */
+async function * paintFrames (host, plan, painters) {
+  const inHand = []
+  try {
+    for await (const scene of readScenes(createFootage(host), plan)) {
+      inHand.push(held(painters.paint(scene)))
+      if (inHand.length >= painters.capacity) yield await inHand.shift()
+    }
+    while (inHand.length > 0) yield await inHand.shift()
+  } finally {
+    for (const painting of inHand) held(painting.then(image => image.close()))
+  }
+}
+
+async function encode (host, plan, painters, file, { progress, signal }) {
+  const mixer = createMixer(host, plan)
+  const frames = countFrames(plan)
+  const windowFrames = SOUND_WINDOW_SECONDS * plan.fps
+  const addSound = async first =>
+    file.addSound(await mixer.render(frameStartMs(plan, first), frameStartMs(plan, Math.min(frames, first + windowFrames))))
+
+  await file.start()
+  let frame = 0
+  let sounding
+  for await (const image of paintFrames(host, plan, painters)) {
+    await file.addPicture(image, frame)
+    signal.throwIfAborted()
+    // Each window of sound is encoded beside its pictures, so neither track piles up in memory.
+    if (frame % windowFrames === 0) {
+      await sounding
+      sounding = held(addSound(frame))
+    }
+    progress(++frame / (frames + 1))
+  }
+  await sounding
+  await file.finish()
+}
+
+/** Writes the reel to `path` as H.264 and AAC, with its cover. If it fails or is cancelled, no file is left. */
+export async function exportReel (host, { plan, resolution, coverTimeMs, path }, { progress, signal }) {
+  requireFootage(plan)
+  const size = EXPORT_SIZES[resolution]
+  const aborted = aborting(signal)
+  const painters = hirePainters(host, plan, size)
+  let file
+  try {
+    const preparing = Promise.all([chooseEncoding(resolution, plan.fps), drawStill(host, plan, coverTimeMs ?? 0, COVER_WIDTH), host.remove(path)])
+    const [encoding, cover] = await Promise.race([preparing, aborted])
+    file = createReelFile(host, { path, plan, encoding, cover })
+    await Promise.race([encode(host, plan, painters, file, { progress, signal }), aborted])
+  } catch (error) {
+    await file?.discard()
+    throw error
+  } finally {
+    painters.stop()
+  }
+  progress(1)
+  return { path, ...size, durationMs: frameStartMs(plan, countFrames(plan)), bytes: await host.size(path) }
+}

@@ -1,0 +1,19 @@
+import { createChannel } from '@core/reel/channel'
+
+import { createPainter } from './painters'
+
+const HOST_CALLS = ['asset', 'exists', 'read', 'size']
+
+/** Runs in a worker that painters.js starts. */
+export function servePainter () {
+  const host = Object.fromEntries(HOST_CALLS.map(name => [name, (...args) => channel.call('host', [name, ...args])]))
+  let paint
+
+  const channel = createChannel(message => self.postMessage(message, message.value ? [message.value] : []), {
+    async prepare ({ plan, size }) {
+      paint = await createPainter(host, plan, size)
+    },
+    paint: scene => paint(scene)
+  })
+  self.onmessage = ({ data }) => channel.receive(data)
+}

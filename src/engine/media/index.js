@@ -1,0 +1,3 @@
+export { createFootage } from './footage'
+export { openInput } from './input'
+export { openVideo } from './video'
