@@ -5,6 +5,7 @@ import { lifecycleReducer } from './lifecycle'
 import { screenReducer } from './navigation'
 import { noticesReducer } from './notices'
 import { overlayEdits } from './overlays'
+import { previewReducer } from './preview'
 import { createProjectReducer, summariesReducer } from './projects'
 import { settingsReducer } from './settings'
 
@@ -16,6 +17,7 @@ export const rootReducer = trackHistory(combineReducers({
   history: historyReducer,
   lifecycle: lifecycleReducer,
   notices: noticesReducer,
+  preview: previewReducer,
   project: createProjectReducer(projectEdits),
   screen: screenReducer,
   settings: settingsReducer,

@@ -5,6 +5,7 @@ import { lifecycleSagas } from './lifecycle'
 import { navigationSagas } from './navigation'
 import { noticeActions } from './notices'
 import { overlaySagas } from './overlays'
+import { previewSagas } from './preview'
 import { projectSagas } from './projects'
 import { settingsSagas } from './settings'
 
@@ -15,6 +16,7 @@ const sagas = [
   ...lifecycleSagas,
   ...navigationSagas,
   ...overlaySagas,
+  ...previewSagas,
   ...projectSagas,
   ...settingsSagas
 ]

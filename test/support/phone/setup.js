@@ -7,6 +7,7 @@ const { disk } = require('./disk')
 const FAKES = {
   '@dr.pogodin/react-native-fs': './disk',
   '@react-native-async-storage/async-storage': './async-storage',
+  'react-native-webview': './webview',
   'react-native-permissions': './permissions'
 }
 

@@ -3,6 +3,7 @@ import { StatusBar } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { EmptyState } from '@components/empty-state'
+import { JobEngine } from '@components/job-engine'
 import { NoticeStack } from '@components/notice-stack'
 import { getLaunchPhase } from '@core/lifecycle'
 import { getScreen, navigationActions, navigationService } from '@core/navigation'
@@ -25,6 +26,7 @@ export function AppShell () {
   }
   return (
     <>
+      <JobEngine />
       <ScreenStatusBar />
       <NavigationContainer
         ref={navigator}

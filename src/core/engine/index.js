@@ -1,0 +1,2 @@
+export { engine } from './engine'
+export { runJob } from './sagas'

@@ -1,0 +1,5 @@
+export { previewActions } from './actions'
+export { previewReducer } from './reducer'
+export { previewSagas, releasePreviewSound } from './sagas'
+export { getIsPlaying, getPlayheadMs, getPreviewError } from './selectors'
+export { previewService } from './service'
