@@ -1,4 +1,5 @@
 // The browser's watcher. The page only hands frames over; the models run in a worker.
+/* global VideoFrame */
 import { assets } from '@core/assets'
 import { restAfter } from '@core/vision/palm-search'
 

@@ -1,0 +1,2 @@
+export { createLook } from './look'
+export { trackFaces } from './track-faces'
