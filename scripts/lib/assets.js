@@ -12,15 +12,11 @@ const COPIED = {
   'fonts/montserrat.ttf': '@expo-google-fonts/montserrat/800ExtraBold/Montserrat_800ExtraBold.ttf',
   'fonts/poppins.ttf': '@expo-google-fonts/poppins/700Bold/Poppins_700Bold.ttf',
   'models/hand_landmark_full.tflite': '@mediapipe/hands/hand_landmark_full.tflite',
-  'models/hand_landmark_lite.tflite': '@mediapipe/hands/hand_landmark_lite.tflite',
-  'wasm/litert_wasm_internal.js': '@litertjs/core/wasm/litert_wasm_internal.js',
-  'wasm/litert_wasm_internal.wasm': '@litertjs/core/wasm/litert_wasm_internal.wasm',
   'wasm/litert_wasm_compat_internal.js': '@litertjs/core/wasm/litert_wasm_compat_internal.js',
   'wasm/litert_wasm_compat_internal.wasm': '@litertjs/core/wasm/litert_wasm_compat_internal.wasm'
 }
 
 const PACKED = {
-  'models/palm_detection_full.tflite': '@mediapipe/hands/hands_solution_packed_assets',
   'models/palm_detection_lite.tflite': '@mediapipe/hands/hands_solution_packed_assets',
   'models/face_detection_short_range.tflite': '@mediapipe/face_mesh/face_mesh_solution_packed_assets',
   'models/face_landmark.tflite': '@mediapipe/face_mesh/face_mesh_solution_packed_assets'

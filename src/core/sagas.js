@@ -2,6 +2,7 @@ import { all, call, delay, put } from 'redux-saga/effects'
 
 import { historySagas } from './history'
 import { lifecycleSagas } from './lifecycle'
+import { lookSagas } from './look'
 import { navigationSagas } from './navigation'
 import { noticeActions } from './notices'
 import { overlaySagas } from './overlays'
@@ -14,6 +15,7 @@ const RESTART_MS = 1000
 const sagas = [
   ...historySagas,
   ...lifecycleSagas,
+  ...lookSagas,
   ...navigationSagas,
   ...overlaySagas,
   ...previewSagas,

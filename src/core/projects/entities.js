@@ -20,6 +20,7 @@ export const Take = Record({
   backOffsetMs: 0, // how long after the take's start the back file begins
   thumbnailPath: null,
   lastFramePath: null,
+  facesTracked: false,
   scriptText: '',
   shot: null,
   missing: false // found on opening: none of its footage is there

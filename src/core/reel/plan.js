@@ -14,7 +14,7 @@ const planTake = (take, mirrorFront) => ({
   front: planFile(take.frontFileUri, take.front, 0, mirrorFront),
   back: planFile(take.backFileUri, take.back, take.backOffsetMs, false),
   soundPath: soundPath(take),
-  facesPath: facesPath(take),
+  facesPath: take.facesTracked ? facesPath(take) : null,
   layoutEvents: take.layoutEvents
 })
 

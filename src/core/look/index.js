@@ -1,0 +1,5 @@
+export { lookActions } from './actions'
+export { lookEdits } from './edits'
+export { faceProgressReducer } from './reducer'
+export { ensureFaces, lookSagas } from './sagas'
+export { getFaceProgress, getLook } from './selectors'
