@@ -3,7 +3,7 @@ import { findKnown } from './hinglish/known-words'
 import { spell } from './hinglish/spell'
 
 // Letters and signs, with the invisible joiners and breaks that may sit among them. Not digits or punctuation.
-const WORD = /[\u0900-\u0963\u0971-\u097F\uA8E0-\uA8FF](?:[\u0900-\u0963\u0971-\u097F\uA8E0-\uA8FF]|\p{Cf})*/gu
+const WORD = /[\u0900-\u0963\u0971-\u097F](?:[\u0900-\u0963\u0971-\u097F]|\p{Cf})*/gu
 const DIGIT = /[०-९]/g
 const FULL_STOP = /[।॥॰]/g
 

@@ -58,3 +58,8 @@ export function findKnown (written) {
   const word = fold(written)
   return HINDI.get(word) ?? ENGLISH.get(englishKey(word)) ?? findInflected(word) ?? findCompound(word)
 }
+
+const ENGLISH_SPELLINGS = new Set(ENGLISH.values())
+
+/** Whether a word in Latin letters is one of the listed English words, or its plural. */
+export const isEnglish = word => ENGLISH_SPELLINGS.has(word) || ENGLISH_SPELLINGS.has(word.replace(/s$/, ''))

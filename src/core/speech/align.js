@@ -1,0 +1,68 @@
+// Times a known text against a voice, with no speech service and no trained model. docs/sound.md explains the method.
+import { findVoice, LEVEL_MS, measureLevels } from '../reel/levels'
+import { clamp } from '../reel/numbers'
+import { describe, SPEECH_RATE } from './aligner/features'
+import { buildGraph } from './aligner/graph'
+import { pronounce } from './aligner/pronounce'
+import { freeRoute, wholeRoute } from './aligner/routes'
+import { scoreAnyVoice, scoreThisVoice } from './aligner/scores'
+import { search } from './aligner/search'
+import { spreadOver, tidyTimes, wordsOf } from './word-times'
+
+export { SPEECH_RATE }
+
+const BEAM = { first: 60, later: 40 }
+const REFINEMENTS = 2
+
+/** How slowly this speaker talks, against the usual lengths. A few sounds move it only a little. */
+function measurePace (steps) {
+  const logs = steps.filter(({ state }) => state.word >= 0).map(({ state, start, end }) => Math.log((end - start) * LEVEL_MS / state.usualMs))
+  return clamp(Math.exp(logs.reduce((sum, value) => sum + value, 0) / (logs.length + 5)), 0.5, 2)
+}
+
+function timeWords (words, steps) {
+  const timed = new Map()
+  for (const { state: { word }, start, end } of steps) {
+    if (word >= 0) timed.set(word, { ...words[word], startMs: timed.get(word)?.startMs ?? start * LEVEL_MS, endMs: end * LEVEL_MS })
+  }
+  return [...timed.values()]
+}
+
+function findSpoken (samples, words, whole) {
+  const features = describe(samples)
+  let graph = buildGraph(words, 1)
+  let steps = search(graph, scoreAnyVoice(features), features.change, whole ? wholeRoute(graph) : freeRoute(graph, features), BEAM.first)
+  for (let pass = 0; pass < REFINEMENTS; pass++) {
+    graph = buildGraph(words, measurePace(steps))
+    steps = search(graph, scoreThisVoice(features, steps), features.change, whole ? wholeRoute(graph) : freeRoute(graph, features), BEAM.later)
+  }
+  return timeWords(words, steps)
+}
+
+/** Gives the words that were not found the time between their neighbours. */
+function fillIn (texts, found, lengthMs) {
+  const words = []
+  for (const next of [...found, { index: texts.length, startMs: lengthMs }]) {
+    const startMs = words[words.length - 1]?.endMs ?? 0
+    for (const word of spreadOver(texts.slice(words.length, next.index), [{ startMs, endMs: next.startMs }])) words.push(word)
+    if (next.w) words.push(next)
+  }
+  return tidyTimes(words, { startMs: 0, endMs: lengthMs }).map((word, index) => ({ ...word, index }))
+}
+
+/**
+ * `samples` is mono sound at 16 kHz. Gives `[{ w, startMs, endMs, index }]` for the words that were spoken, where `index`
+ * is the word's place in `wordsOf(text)`. The take may cover any part of the text, leave some out, and hold other speech.
+ * With `whole`, the text is known to be what was said, and every word is returned.
+ */
+export function alignWords (samples, text, { whole = false } = {}) {
+  if (!ArrayBuffer.isView(samples) || typeof text !== 'string') throw new TypeError('Aligning needs a Float32Array of samples and a text.')
+  const texts = wordsOf(text)
+  const sayable = pronounce(texts).map((sounds, index) => ({ w: texts[index], index, sounds })).filter(({ sounds }) => sounds !== '')
+  const hasVoice = findVoice(measureLevels(samples, SPEECH_RATE)).length > 0
+  const found = hasVoice && sayable.length > 0 ? findSpoken(samples, sayable, whole).map(({ sounds, ...word }) => word) : []
+  return whole ? fillIn(texts, found, Math.floor(samples.length * 1000 / SPEECH_RATE)) : found
+}
+
+/** `[{ w, startMs, endMs }]` for the words of `text` that are spoken in `samples`, a 16 kHz Float32Array. */
+export const alignToVoice = (samples, text) => alignWords(samples, text).map(({ index, ...word }) => word)

@@ -1,0 +1,2 @@
+export { alignText, decodeSound, findPauses, speechWav } from './jobs'
+export { createMixer } from './mixer'
