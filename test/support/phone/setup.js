@@ -7,8 +7,10 @@ const { disk } = require('./disk')
 const FAKES = {
   '@dr.pogodin/react-native-fs': './disk',
   '@react-native-async-storage/async-storage': './async-storage',
-  'react-native-webview': './webview',
-  'react-native-permissions': './permissions'
+  'react-native-audio-api': './audio',
+  'react-native-permissions': './permissions',
+  'react-native-vision-camera': './vision-camera',
+  'react-native-webview': './webview'
 }
 
 // Loaded once, so that the phone outlives the app when a test relaunches it with jest.resetModules().
@@ -20,6 +22,7 @@ for (const [name, file] of Object.entries(FAKES)) {
 jest.doMock('@sayem314/react-native-keep-awake/NativeKCKeepAwake', () => ({ activate: jest.fn(), deactivate: jest.fn() }))
 jest.doMock('react-native-get-random-values', () => ({}))
 jest.doMock('react-native-linear-gradient', () => ({ __esModule: true, default: 'LinearGradient' }))
+jest.doMock('react-native-nitro-modules', () => jest.requireActual('react-native-nitro-modules/src/views/callback'))
 jest.doMock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 
 afterAll(disk.erase)

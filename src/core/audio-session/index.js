@@ -1,0 +1,2 @@
+// Phone only: a browser has no audio session to manage.
+export { audioSession } from './service'
