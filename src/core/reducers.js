@@ -1,28 +1,35 @@
 import { combineReducers } from 'redux'
 
+import { cameraReducer } from './camera'
 import { historyReducer, trackHistory } from './history'
 import { lifecycleReducer } from './lifecycle'
 import { faceProgressReducer, lookEdits } from './look'
+import { microphoneReducer } from './microphone'
 import { screenReducer } from './navigation'
 import { noticesReducer } from './notices'
 import { overlayEdits } from './overlays'
 import { previewReducer } from './preview'
 import { createProjectReducer, summariesReducer } from './projects'
 import { settingsReducer } from './settings'
+import { takeEdits, takesReducer } from './takes'
 
 const projectEdits = [
   lookEdits,
-  overlayEdits
+  overlayEdits,
+  takeEdits
 ]
 
 export const rootReducer = trackHistory(combineReducers({
+  camera: cameraReducer,
   faceProgress: faceProgressReducer,
   history: historyReducer,
   lifecycle: lifecycleReducer,
+  microphone: microphoneReducer,
   notices: noticesReducer,
   preview: previewReducer,
   project: createProjectReducer(projectEdits),
   screen: screenReducer,
   settings: settingsReducer,
-  summaries: summariesReducer
+  summaries: summariesReducer,
+  takes: takesReducer
 }))

@@ -1,26 +1,34 @@
 import { all, call, delay, put } from 'redux-saga/effects'
 
+import { cameraSagas } from './camera'
+import { chimeSagas } from './chimes'
 import { historySagas } from './history'
 import { lifecycleSagas } from './lifecycle'
 import { lookSagas } from './look'
+import { microphoneSagas } from './microphone'
 import { navigationSagas } from './navigation'
 import { noticeActions } from './notices'
 import { overlaySagas } from './overlays'
 import { previewSagas } from './preview'
 import { projectSagas } from './projects'
 import { settingsSagas } from './settings'
+import { takeSagas } from './takes'
 
 const RESTART_MS = 1000
 
 const sagas = [
+  ...cameraSagas,
+  ...chimeSagas,
   ...historySagas,
   ...lifecycleSagas,
   ...lookSagas,
+  ...microphoneSagas,
   ...navigationSagas,
   ...overlaySagas,
   ...previewSagas,
   ...projectSagas,
-  ...settingsSagas
+  ...settingsSagas,
+  ...takeSagas
 ]
 
 // An uncaught error would otherwise end every saga, and with them recording and saving.

@@ -9,19 +9,19 @@ export const cameraActions = {
   LENS_ADJUSTED: 'CAMERA_LENS_ADJUSTED',
   FOCUSED: 'CAMERA_FOCUSED',
 
-  CHOICES_LOADED: 'CAMERA_CHOICES_LOADED',
   MODE_WANTED: 'CAMERA_MODE_WANTED',
+  RETRYING: 'CAMERA_RETRYING',
+  SETUP_WANTED: 'CAMERA_SETUP_WANTED',
   DESCRIBED: 'CAMERA_DESCRIBED',
   OPENING: 'CAMERA_OPENING',
   OPENED: 'CAMERA_OPENED',
-  SWITCH_FAILED: 'CAMERA_SWITCH_FAILED',
   FAILED: 'CAMERA_FAILED',
   LOST: 'CAMERA_LOST',
   CLOSED: 'CAMERA_CLOSED',
   FOCUS_REFUSED: 'CAMERA_FOCUS_REFUSED',
 
-  /** A request: it is refused, with a notice, during a take or when the device has no such mode. */
-  chooseMode: mode => ({ type: cameraActions.MODE_CHOSEN, payload: { mode } }),
+  /** A request: it is refused, with a notice, during a take or when the device has no such mode. `by` is 'hand' or 'cue'. */
+  chooseMode: (mode, { by = 'hand' } = {}) => ({ type: cameraActions.MODE_CHOSEN, payload: { mode, by } }),
 
   /** Any of `resolution`, `fps` and `hdr`. */
   chooseQuality: change => ({ type: cameraActions.QUALITY_CHOSEN, payload: { change } }),
@@ -43,18 +43,20 @@ export const cameraActions = {
   /** `x` and `y` run from 0 to 1 across the lens's view. */
   focus: (lens, { x, y, lock = false }) => ({ type: cameraActions.FOCUSED, payload: { lens, point: { x, y, lock } } }),
 
-  choicesLoaded: choices => ({ type: cameraActions.CHOICES_LOADED, payload: { choices } }),
+  /** A chosen mode that was not refused. */
+  modeWanted: (mode, by) => ({ type: cameraActions.MODE_WANTED, payload: { mode, by } }),
 
-  modeWanted: mode => ({ type: cameraActions.MODE_WANTED, payload: { mode } }),
+  retrying: () => ({ type: cameraActions.RETRYING }),
+
+  /** A chosen `wantedQuality` or `samples` that was not refused. */
+  setupWanted: setup => ({ type: cameraActions.SETUP_WANTED, payload: setup }),
 
   described: hardware => ({ type: cameraActions.DESCRIBED, payload: { hardware } }),
 
   opening: mode => ({ type: cameraActions.OPENING, payload: { mode } }),
 
-  opened: (mode, session) => ({ type: cameraActions.OPENED, payload: { mode, session } }),
-
-  /** `mode` would not open, and the camera goes back to `fallback`. */
-  switchFailed: (mode, fallback, error) => ({ type: cameraActions.SWITCH_FAILED, payload: { mode, fallback, error } }),
+  /** `missed` is `{ mode, error }` when this mode stands in for one that would not open. */
+  opened: (mode, session, missed = null) => ({ type: cameraActions.OPENED, payload: { mode, session, missed } }),
 
   failed: error => ({ type: cameraActions.FAILED, payload: { error } }),
 
@@ -62,5 +64,5 @@ export const cameraActions = {
 
   closed: () => ({ type: cameraActions.CLOSED }),
 
-  focusRefused: lens => ({ type: cameraActions.FOCUS_REFUSED, payload: { lens } })
+  focusRefused: (lens, point) => ({ type: cameraActions.FOCUS_REFUSED, payload: { lens, point } })
 }

@@ -18,6 +18,7 @@ export const Take = Record({
   front: null, // { width, height, mirrored }, upright
   back: null,
   backOffsetMs: 0, // how long after the take's start the back file begins
+  palmAtMs: null, // when the palm that stopped it came up
   thumbnailPath: null,
   lastFramePath: null,
   facesTracked: false,

@@ -8,6 +8,8 @@ const Settings = Record({
   countdownSec: 3,
   prompterEnabled: true,
 
+  camera: null,
+  microphoneId: null,
   captionDefaults: {},
   prompterDefaults: {}
 }, 'Settings')

@@ -11,12 +11,9 @@ export const takeActions = {
   STOPPING: 'TAKE_STOPPING',
   STOPPED: 'TAKE_STOPPED',
   SETTLED: 'TAKE_SETTLED',
-  FAILED: 'TAKE_FAILED',
   STORAGE_MEASURED: 'TAKE_STORAGE_MEASURED',
 
   TAKE_ADDED: 'TAKE_ADDED',
-  TAKE_UPDATED: 'TAKE_UPDATED',
-  TAKE_TRIMMED: 'TAKE_TRIMMED',
   TAKE_DELETED: 'TAKE_DELETED',
   TAKE_RESTORED: 'TAKE_RESTORED',
 
@@ -28,8 +25,8 @@ export const takeActions = {
 
   deleteLast: () => ({ type: takeActions.DELETE_ASKED }),
 
-  /** Undoes the latest Delete Last Take of this visit to the Camera. */
-  restore: () => ({ type: takeActions.RESTORE_ASKED }),
+  /** Undoes a Delete Last Take of this visit to the Camera. */
+  restore: takeId => ({ type: takeActions.RESTORE_ASKED, payload: { takeId } }),
 
   counted: secondsLeft => ({ type: takeActions.COUNTED, payload: { secondsLeft } }),
 
@@ -49,18 +46,13 @@ export const takeActions = {
   /** Back to idle, whether or not a take came of it. */
   settled: () => ({ type: takeActions.SETTLED }),
 
-  failed: message => ({ type: takeActions.FAILED, payload: { message } }),
-
   storageMeasured: freeBytes => ({ type: takeActions.STORAGE_MEASURED, payload: { freeBytes } }),
 
+  /** `endedBy` is as for `stopping`. */
   added: (take, clip, endedBy) => ({ type: takeActions.TAKE_ADDED, payload: { take, clip, endedBy } }),
 
-  updated: (takeId, change) => ({ type: takeActions.TAKE_UPDATED, payload: { takeId, change } }),
+  /** `parts` is `{ take, rows }`, from `partsOf`. */
+  deleted: parts => ({ type: takeActions.TAKE_DELETED, payload: parts }),
 
-  trimmed: (takeId, outMs) => ({ type: takeActions.TAKE_TRIMMED, payload: { takeId, outMs } }),
-
-  deleted: take => ({ type: takeActions.TAKE_DELETED, payload: { take } }),
-
-  /** `removed` is what `partsOfTake` gave before the take was deleted. */
-  restored: removed => ({ type: takeActions.TAKE_RESTORED, payload: removed })
+  restored: parts => ({ type: takeActions.TAKE_RESTORED, payload: parts })
 }

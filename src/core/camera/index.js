@@ -1,0 +1,26 @@
+import { cameraService } from './service'
+
+export { cameraActions } from './actions'
+export { EXPOSURE_RANGE } from './lenses'
+export { LENSES_OF, MODES, MODE_NAMES, NO_DUAL, whyUnsupported } from './modes'
+export { describeQuality } from './quality'
+export { cameraReducer } from './reducer'
+export {
+  getCameraAnnouncement,
+  getCameraError,
+  getCameraStatus,
+  getIsCameraReady,
+  getIsSwitching,
+  getLayout,
+  getLenses,
+  getLiveMode,
+  getModeOptions,
+  getPalmLens,
+  getQuality,
+  getQualityOptions,
+  getUsesSamples,
+  getWantedMode
+} from './selectors'
+export { cameraSagas } from './sagas'
+
+export const HAS_SAMPLE_CAMERAS = 'useSamples' in cameraService

@@ -1,0 +1,2 @@
+export { chimeActions } from './actions'
+export { chimeSagas } from './sagas'

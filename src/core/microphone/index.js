@@ -1,0 +1,5 @@
+export { microphoneActions } from './actions'
+export { SILENCE_DBFS } from './level'
+export { microphoneReducer } from './reducer'
+export { getCanChooseInput, getInputId, getInputName, getInputs, getLevel } from './selectors'
+export { microphoneSagas, recordVoice } from './sagas'

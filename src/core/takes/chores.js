@@ -1,0 +1,93 @@
+import { buffers } from 'redux-saga'
+import { actionChannel, call, put, select, take } from 'redux-saga/effects'
+
+import { lifecycleActions } from '@core/lifecycle'
+import { navigationActions } from '@core/navigation'
+import { noticeActions } from '@core/notices'
+import { getProject, projectActions } from '@core/projects'
+
+import { takeActions } from './actions'
+import { partsOf } from './edits'
+import { finishTake, isUnfinished } from './finishing'
+import { journal } from './journal'
+import { recoverTake } from './recovery'
+import { getTakePhase, getTakes } from './selectors'
+import { trash } from './trash'
+
+const BUSY = 'Wait until this take is saved.'
+
+const describeDeletion = ({ rows }) => `Take ${rows.takes[0][0] + 1} deleted`
+
+/** The strip answers at once. The files follow in their turn. */
+export function * deleteLastTake () {
+  if ((yield select(getTakePhase)) !== 'idle') return yield put(noticeActions.show(BUSY))
+  const project = yield select(getProject)
+  if (project.takes.isEmpty()) return
+  const parts = partsOf(project, project.takes.last())
+  yield put(takeActions.deleted(parts))
+  yield put(projectActions.save())
+  yield put(noticeActions.show(describeDeletion(parts), { label: 'Undo', action: takeActions.restore(parts.take.id) }))
+}
+
+function * reporting (lead, saga, ...args) {
+  try {
+    yield call(saga, ...args)
+  } catch (error) {
+    yield put(noticeActions.show(`${lead} ${error.message}`))
+  }
+}
+
+function * finishTakes () {
+  for (const { id } of (yield select(getTakes)).filter(isUnfinished)) {
+    const take = (yield select(getTakes)).find(other => other.id === id)
+    if (take) yield call(reporting, 'The take is saved, but has no thumbnail yet.', finishTake, take)
+  }
+}
+
+function * recoverTakes () {
+  const unfinished = yield call(journal.list)
+  yield call(trash.empty)
+  for (const take of unfinished) yield call(reporting, 'An unfinished take could not be put back yet.', recoverTake, take)
+}
+
+function * discard (parts, deleted) {
+  deleted.set(parts.take.id, parts)
+  yield call(trash.put, parts.take)
+}
+
+function * restore ({ takeId }, deleted) {
+  const parts = deleted.get(takeId)
+  if (!parts) return
+  const undo = { label: 'Undo', action: takeActions.restore(takeId) }
+  if ((yield select(getTakePhase)) !== 'idle') return yield put(noticeActions.show(BUSY, undo))
+  yield call(trash.takeOut, parts.take)
+  deleted.delete(takeId)
+  yield put(takeActions.restored(parts))
+  yield call(finishTakes)
+}
+
+function * enterOrLeave ({ screen }, deleted) {
+  if (screen === 'Camera') return yield call(finishTakes)
+  if (deleted.size === 0) return
+  for (const parts of deleted.values()) yield put(noticeActions.dismiss(describeDeletion(parts)))
+  deleted.clear()
+  yield call(trash.empty)
+}
+
+const CHORES = {
+  [lifecycleActions.STARTED]: recoverTakes,
+  [takeActions.SETTLED]: finishTakes,
+  [takeActions.TAKE_DELETED]: discard,
+  [takeActions.RESTORE_ASKED]: restore,
+  [navigationActions.SCREEN_SHOWN]: enterOrLeave
+}
+
+/** All work on the files of recorded takes, one job at a time, so that no file is moved while another job writes beside it. */
+export function * doChores () {
+  const chores = yield actionChannel(Object.keys(CHORES), buffers.expanding())
+  const deleted = new Map()
+  while (true) {
+    const { type, payload } = yield take(chores)
+    yield call(reporting, 'The files of a take could not be handled.', CHORES[type], payload, deleted)
+  }
+}

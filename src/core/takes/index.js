@@ -1,0 +1,17 @@
+export { takeActions } from './actions'
+export { takeEdits } from './edits'
+export { takesReducer } from './reducer'
+export {
+  STORAGE_LOW,
+  getCountdown,
+  getElapsedMs,
+  getIsNearLimit,
+  getIsStorageLow,
+  getIsTakeRunning,
+  getRecordBlock,
+  getStartedAt,
+  getTakePhase,
+  getTakes,
+  getTakesLengthMs
+} from './selectors'
+export { takeSagas } from './sagas'

@@ -1,0 +1,28 @@
+import { call, put } from 'redux-saga/effects'
+
+import { noticeActions } from '@core/notices'
+import { formatDuration } from '@core/utils'
+
+import { finishTake } from './finishing'
+import { describeLostLens, fileTake, inspectTake } from './footage'
+import { journal } from './journal'
+
+const UNPLAYABLE = 'A take was cut off when the app closed, and its file does not play. The file is kept with its reel.'
+
+// The engine's word that the file is at fault. After any other error the next launch tries again.
+const isFaultOfFile = ({ code }) => code === 'undecodable'
+
+export function * recoverTake (planned) {
+  const { take, lostLens, error } = yield call(inspectTake, planned)
+  if (error) {
+    yield put(noticeActions.show(UNPLAYABLE))
+    if (!isFaultOfFile(error)) return
+  }
+  if (take) yield call(fileTake, take, 'interruption')
+  yield call(journal.strike, planned)
+  if (!take) return
+
+  const recovered = `An unfinished take (${formatDuration(take.durationMs)}) was recovered.`
+  yield put(noticeActions.show(lostLens ? `${recovered} ${describeLostLens(lostLens)}` : recovered))
+  yield call(finishTake, take)
+}

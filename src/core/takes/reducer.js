@@ -1,0 +1,34 @@
+import { Record } from 'immutable'
+
+import { takeActions } from './actions'
+
+const Takes = Record({
+  phase: 'idle',
+  secondsLeft: 0,
+  startedAt: null,
+  elapsedMs: 0,
+  limitMs: 0,
+  freeBytes: Infinity
+}, 'Takes')
+
+export function takesReducer (state = Takes(), { type, payload }) {
+  switch (type) {
+    case takeActions.COUNTED:
+      return state.merge({ phase: 'countdown', secondsLeft: payload.secondsLeft })
+    case takeActions.STARTING:
+      return state.merge({ phase: 'starting', secondsLeft: 0 })
+    case takeActions.STARTED:
+      return state.merge(payload, { phase: 'recording', elapsedMs: 0 })
+    case takeActions.TICKED:
+    case takeActions.STORAGE_MEASURED:
+      return state.merge(payload)
+    case takeActions.STOPPING:
+      return state.set('phase', 'stopping')
+    case takeActions.STOPPED:
+      return state.set('phase', 'saving')
+    case takeActions.SETTLED:
+      return Takes({ freeBytes: state.freeBytes })
+    default:
+      return state
+  }
+}
