@@ -10,6 +10,6 @@ const hermesc = path.join(path.dirname(require.resolve('hermes-compiler/package.
 mkdirSync(path.join(root, 'dist/phone'), { recursive: true })
 for (const platform of ['ios', 'android']) {
   const bundle = `dist/phone/${platform}.js`
-  run('react-native', 'bundle', '--platform', platform, '--entry-file', 'index.js', '--dev', 'false', '--minify', 'false', '--bundle-output', bundle)
+  run('react-native', 'bundle', '--platform', platform, '--entry-file', 'index.js', '--dev', 'false', '--minify', 'false', '--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`)
   run(hermesc, '-w', '-emit-binary', '-out', `dist/phone/${platform}.hbc`, bundle)
 }

@@ -5,8 +5,6 @@ import { failure } from '@core/utils'
 import { faultOf } from './faults'
 
 const START_MS = 5000
-// A file that is stopped before its first frames is left empty.
-const SHORTEST_MS = 500
 const CLOSE_MS = 8000
 const SAMPLE_MS = 100
 
@@ -86,15 +84,11 @@ async function startAll (targets, limitMs) {
   }
 
   const readOffset = watchOffset(recorders)
-  const startedAt = Date.now()
   // The first file is the take's clock: the other may reach the limit a moment sooner without cutting it short.
   parts.forEach((part, index) => part.ended.then(({ atLimit }) => (index === 0 || !atLimit) && stopAll()))
 
-  let stopping
   return {
-    stop () {
-      stopping ??= setTimeout(stopAll, Math.max(0, startedAt + SHORTEST_MS - Date.now()))
-    },
+    stop: stopAll,
     finished: allEnded.then(outcomes => ({ offsetMs: readOffset(), error: outcomes.find(({ error }) => error)?.error ?? null }))
   }
 }

@@ -25,8 +25,6 @@ const initial = () => ({
   encode: (file, facts) => fs.writeFileSync(file, JSON.stringify(facts)),
 
   lenses: { front: lensAtRest(), back: lensAtRest() },
-  sessions: [],
-  outputs: [],
   /** What would have killed the app. */
   crashes: []
 })
@@ -35,10 +33,10 @@ const streams = () => cameras.sessions.flatMap(session => session.isStreaming ? 
 
 const cameras = {
   ...initial(),
-  reset () {
-    cameras.sessions.forEach(session => session.unbind())
-    Object.assign(cameras, initial())
-  },
+  /** Every session and output ever made. The app keeps them for its life, so a reset leaves them. */
+  sessions: [],
+  outputs: [],
+  reset: () => Object.assign(cameras, initial()),
   /** The lenses that are powered, front first. */
   on: () => ['front', 'back'].filter(lens =>
     cameras.sessions.some(session => session.isActive && session.connections.some(({ input }) => input.position === lens))),
