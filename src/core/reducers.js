@@ -1,6 +1,7 @@
 import { combineReducers } from 'redux'
 
 import { cameraReducer } from './camera'
+import { exportEdits, exportReducer } from './exports'
 import { historyReducer, trackHistory } from './history'
 import { lifecycleReducer } from './lifecycle'
 import { faceProgressReducer, lookEdits } from './look'
@@ -12,24 +13,32 @@ import { previewReducer } from './preview'
 import { createProjectReducer, summariesReducer } from './projects'
 import { settingsReducer } from './settings'
 import { takeEdits, takesReducer } from './takes'
+import { pauseSearchReducer, timelineEdits } from './timeline'
+import { voiceoverEdits, voiceoverPhaseReducer } from './voiceover'
 
 const projectEdits = [
+  exportEdits,
   lookEdits,
   overlayEdits,
-  takeEdits
+  takeEdits,
+  timelineEdits,
+  voiceoverEdits
 ]
 
 export const rootReducer = trackHistory(combineReducers({
   camera: cameraReducer,
+  export: exportReducer,
   faceProgress: faceProgressReducer,
   history: historyReducer,
   lifecycle: lifecycleReducer,
   microphone: microphoneReducer,
   notices: noticesReducer,
+  pauseSearch: pauseSearchReducer,
   preview: previewReducer,
   project: createProjectReducer(projectEdits),
   screen: screenReducer,
   settings: settingsReducer,
   summaries: summariesReducer,
-  takes: takesReducer
+  takes: takesReducer,
+  voiceoverPhase: voiceoverPhaseReducer
 }))

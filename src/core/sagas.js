@@ -2,6 +2,7 @@ import { all, call, delay, put } from 'redux-saga/effects'
 
 import { cameraSagas } from './camera'
 import { chimeSagas } from './chimes'
+import { exportSagas } from './exports'
 import { historySagas } from './history'
 import { lifecycleSagas } from './lifecycle'
 import { lookSagas } from './look'
@@ -13,12 +14,15 @@ import { previewSagas } from './preview'
 import { projectSagas } from './projects'
 import { settingsSagas } from './settings'
 import { takeSagas } from './takes'
+import { timelineSagas } from './timeline'
+import { voiceoverSagas } from './voiceover'
 
 const RESTART_MS = 1000
 
 const sagas = [
   ...cameraSagas,
   ...chimeSagas,
+  ...exportSagas,
   ...historySagas,
   ...lifecycleSagas,
   ...lookSagas,
@@ -28,7 +32,9 @@ const sagas = [
   ...previewSagas,
   ...projectSagas,
   ...settingsSagas,
-  ...takeSagas
+  ...takeSagas,
+  ...timelineSagas,
+  ...voiceoverSagas
 ]
 
 // An uncaught error would otherwise end every saga, and with them recording and saving.

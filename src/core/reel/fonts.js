@@ -1,6 +1,9 @@
 /** Text sizes are points on a frame this wide, whatever the size of the picture. */
 export const FRAME_WIDTH_PT = 360
 
+/** No text comes nearer than this to the frame's edge. */
+export const TEXT_MARGIN_PT = 18
+
 export const FONTS = [
   { id: 'montserrat', label: 'Montserrat' },
   { id: 'poppins', label: 'Poppins' },

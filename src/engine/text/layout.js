@@ -1,6 +1,7 @@
+import { TEXT_MARGIN_PT } from '@core/reel/fonts'
+
 import { fontAt } from './fonts'
 
-const MARGIN_PT = 18
 // A word is shrunk to fit the frame down to this size; a longer one is broken across rows.
 const SMALLEST_WHOLE_WORD_PT = 16
 
@@ -48,7 +49,7 @@ function wrap (ctx, words, { font, wrapPt, gapEm }, size, maxWidth) {
   return balanceRows(pieces, size * gapEm, Math.min(wrapPt, maxWidth))
 }
 
-const keepInside = (centre, length, room) => Math.min(Math.max(centre, length / 2 + MARGIN_PT), room - length / 2 - MARGIN_PT)
+const keepInside = (centre, length, room) => Math.min(Math.max(centre, length / 2 + TEXT_MARGIN_PT), room - length / 2 - TEXT_MARGIN_PT)
 
 /**
  * Sets `words` ([{ text, startsRow }]) in centred rows around (x, y), wholly inside the frame, and leaves
@@ -57,14 +58,14 @@ const keepInside = (centre, length, room) => Math.min(Math.max(centre, length / 
  */
 export function layOut (ctx, words, setting, frame) {
   const { font, sizePt, x, y, leadingEm, bleedEm } = setting
-  const room = frame.width - 2 * MARGIN_PT
+  const room = frame.width - 2 * TEXT_MARGIN_PT
 
   ctx.font = fontAt(font, sizePt)
   const widestEm = Math.max(...words.map(({ text }) => ctx.measureText(text).width)) / sizePt
   let size = Math.min(sizePt, Math.max(Math.floor(room / (widestEm + 2 * bleedEm)) - 0.5, SMALLEST_WHOLE_WORD_PT))
   const wrapAt = size => wrap(ctx, words, setting, size, room - 2 * bleedEm * size)
   let rows = wrapAt(size)
-  while (rows.length * size * leadingEm > frame.height - 2 * MARGIN_PT && size > 1) rows = wrapAt(size *= 0.9)
+  while (rows.length * size * leadingEm > frame.height - 2 * TEXT_MARGIN_PT && size > 1) rows = wrapAt(size *= 0.9)
 
   const rowHeight = size * leadingEm
   const centreX = keepInside(x, Math.max(...rows.map(row => row.width)) + 2 * bleedEm * size, frame.width)

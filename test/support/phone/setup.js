@@ -7,8 +7,11 @@ const { disk } = require('./disk')
 const FAKES = {
   '@dr.pogodin/react-native-fs': './disk',
   '@react-native-async-storage/async-storage': './async-storage',
+  '@react-native-camera-roll/camera-roll': './camera-roll',
   'react-native-audio-api': './audio',
   'react-native-permissions': './permissions',
+  'react-native-share': './share',
+  'react-native-video': './video',
   'react-native-vision-camera': './vision-camera',
   'react-native-webview': './webview'
 }

@@ -1,3 +1,1 @@
-import { PageFrame } from '@layouts/page-frame'
-
-export const EditorPage = () => <PageFrame title='Editor' />
+export { EditorPage } from './editor'

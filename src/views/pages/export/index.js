@@ -1,3 +1,1 @@
-import { PageFrame } from '@layouts/page-frame'
-
-export const ExportPage = () => <PageFrame title='Export' />
+export { ExportPage } from './export'

@@ -1,0 +1,5 @@
+export { exportActions } from './actions'
+export { exportEdits } from './edits'
+export { exportReducer } from './reducer'
+export { exportSagas } from './sagas'
+export { getCoverTimeMs, getEstimatedBytes, getExport } from './selectors'

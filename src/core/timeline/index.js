@@ -1,0 +1,6 @@
+export { timelineActions } from './actions'
+export { MOST_VOLUME_PCT, SPEEDS, trimRanges } from './clips'
+export { timelineEdits } from './edits'
+export { pauseSearchReducer } from './reducer'
+export { timelineSagas } from './sagas'
+export { getPauseCuts, getPauseSearch, getRemoveRefusal, getSplitRefusal } from './selectors'

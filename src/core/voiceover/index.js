@@ -1,0 +1,5 @@
+export { voiceoverActions } from './actions'
+export { voiceoverEdits } from './edits'
+export { voiceoverPhaseReducer } from './reducer'
+export { voiceoverSagas } from './sagas'
+export { getVoiceoverPhase, getVoiceoverRefusal, getVoiceovers } from './selectors'

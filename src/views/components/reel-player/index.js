@@ -1,0 +1,1 @@
+export { ReelPlayer } from './reel-player'

@@ -1,0 +1,74 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { Button } from '@components/button'
+import { EmptyState } from '@components/empty-state'
+import { IconButton } from '@components/icon-button'
+import { ReelPreview } from '@components/reel-preview'
+import { Timeline } from '@components/timeline'
+import { navigationActions } from '@core/navigation'
+import { getProject, getTimeline } from '@core/projects'
+import { getVoiceoverPhase } from '@core/voiceover'
+import { PageFrame } from '@layouts/page-frame'
+import { space } from '@styles'
+
+import { Dock } from './dock'
+import { OverlayHandles } from './overlay-handles'
+import { Transport } from './transport'
+
+const AT_REST = { tool: 'main' }
+
+function Workspace ({ isRecording }) {
+  // `tool` is what the dock shows, and `id` the clip or overlay that it works on.
+  const [{ tool, id }, setFocus] = useState(AT_REST)
+  const open = (tool, id) => setFocus({ tool, id })
+  const lock = isRecording && styles.locked
+  return (
+    <>
+      <View style={[styles.stage, lock]}>
+        <ReelPreview>
+          <OverlayHandles selectedId={id} onPick={picked => picked !== id && open('overlay', picked)} />
+        </ReelPreview>
+      </View>
+      <View aria-hidden={isRecording} style={lock}>
+        <Transport />
+        {tool !== 'look' && <Timeline selectedId={id} onPickClip={picked => picked === id ? setFocus(AT_REST) : open('clip', picked)} />}
+      </View>
+      <Dock tool={tool} id={id} open={open} />
+    </>
+  )
+}
+
+export function EditorPage () {
+  const dispatch = useDispatch()
+  const title = useSelector(state => getProject(state).title)
+  const isEmpty = useSelector(state => getTimeline(state).clips.length === 0)
+  const isRecording = useSelector(getVoiceoverPhase) !== 'idle'
+  const go = screen => () => dispatch(navigationActions.go(screen))
+  const reason = isRecording && 'Stop the voiceover first.'
+
+  const actions = !isEmpty && (
+    <>
+      <IconButton icon='videocam' label='Camera' reason={reason} onPress={go('Camera')} />
+      <Button label='Export' kind='primary' reason={reason} onPress={go('Export')} />
+    </>
+  )
+
+  return (
+    <PageFrame title={title || 'Untitled reel'} actions={actions}>
+      {isEmpty
+        ? (
+          <EmptyState icon='movie' title='Nothing to edit yet' message='Record a take, and it appears here ready to cut and caption.'>
+            <Button label='Open the camera' icon='videocam' kind='primary' onPress={go('Camera')} />
+          </EmptyState>
+          )
+        : <Workspace isRecording={isRecording} />}
+    </PageFrame>
+  )
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, paddingTop: space.s, paddingHorizontal: space.l },
+  locked: { pointerEvents: 'none' }
+})
