@@ -11,6 +11,7 @@ import { noticesReducer } from './notices'
 import { overlayEdits } from './overlays'
 import { previewReducer } from './preview'
 import { createProjectReducer, summariesReducer } from './projects'
+import { prompterEdits, prompterReducer } from './prompter'
 import { settingsReducer } from './settings'
 import { takeEdits, takesReducer } from './takes'
 import { pauseSearchReducer, timelineEdits } from './timeline'
@@ -20,6 +21,7 @@ const projectEdits = [
   exportEdits,
   lookEdits,
   overlayEdits,
+  prompterEdits,
   takeEdits,
   timelineEdits,
   voiceoverEdits
@@ -36,6 +38,7 @@ export const rootReducer = trackHistory(combineReducers({
   pauseSearch: pauseSearchReducer,
   preview: previewReducer,
   project: createProjectReducer(projectEdits),
+  prompter: prompterReducer,
   screen: screenReducer,
   settings: settingsReducer,
   summaries: summariesReducer,

@@ -12,6 +12,7 @@ import { noticeActions } from './notices'
 import { overlaySagas } from './overlays'
 import { previewSagas } from './preview'
 import { projectSagas } from './projects'
+import { prompterSagas } from './prompter'
 import { settingsSagas } from './settings'
 import { takeSagas } from './takes'
 import { timelineSagas } from './timeline'
@@ -31,6 +32,7 @@ const sagas = [
   ...overlaySagas,
   ...previewSagas,
   ...projectSagas,
+  ...prompterSagas,
   ...settingsSagas,
   ...takeSagas,
   ...timelineSagas,

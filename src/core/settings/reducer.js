@@ -7,6 +7,8 @@ const Settings = Record({
   palmEnabled: true,
   countdownSec: 3,
   prompterEnabled: true,
+  ghostEnabled: false,
+  ghostFrame: 'first', // or 'last'
 
   camera: null,
   microphoneId: null,
