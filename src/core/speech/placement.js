@@ -1,7 +1,7 @@
 // Several takes go to the service as one recording. These functions hand what it heard back to the takes,
 // and use the voice found in each take to drop what the service made up over silence.
 import { splitWords } from './lines'
-import { shiftWords, spreadOver, tidyTimes, wordsOf } from './word-times'
+import { extentOf, shiftWords, spreadOver, tidyTimes, wordsOf } from './word-times'
 
 // Services' word times are a few hundred milliseconds out, so only a longer silence says anything.
 const LONG_SILENCE_MS = 300
@@ -16,8 +16,6 @@ const bestOf = (items, score) => items.reduce((best, item) => score(item) > scor
 const voiceWithin = (span, voice) => voice
   .filter(range => distance(range, span) < 0)
   .map(range => ({ ...range, startMs: Math.max(range.startMs, span.startMs), endMs: Math.min(range.endMs, span.endMs) }))
-
-const extentOf = spans => ({ startMs: spans[0].startMs, endMs: spans[spans.length - 1].endMs })
 
 const isVoiced = (span, wordCount, voice) =>
   voiceWithin(span, voice).reduce((sum, range) => sum + lengthOf(range), 0) >= wordCount * LEAST_VOICE_PER_WORD_MS

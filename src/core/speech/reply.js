@@ -1,6 +1,6 @@
 import { matchWords } from './match'
 import { romanize } from './romanize'
-import { textOf, wordsOf } from './word-times'
+import { extentOf, textOf, wordsOf } from './word-times'
 
 // What Whisper writes for sounds that are not speech: [BLANK_AUDIO], [Music], ♪.
 const SOUND_NOTES = /\[[^\]]*\]|<\|[^|]*\|>|[♪♫\uFFFD]/g
@@ -51,7 +51,7 @@ export function readTranscription (body) {
   if (heard.length > 0) {
     // The text has the punctuation and symbols that the timed words often lack.
     const words = texts.length > 0 ? matchWords(texts, heard) : heard
-    return { lines: [{ text: textOf(words), startMs: words[0].startMs, endMs: words[words.length - 1].endMs, words }] }
+    return { lines: [{ text: textOf(words), ...extentOf(words), words }] }
   }
 
   const segments = listOf(body.segments)

@@ -7,6 +7,8 @@ export const wordsOf = text => text.normalize('NFC').replace(/[\u00AD\u200B\u200
 
 export const textOf = words => words.map(({ w }) => w).join(' ')
 
+export const extentOf = spans => ({ startMs: spans[0].startMs, endMs: spans[spans.length - 1].endMs })
+
 export const shiftWords = (words, byMs) =>
   words.map(word => ({ ...word, startMs: word.startMs + byMs, endMs: word.endMs + byMs }))
 
