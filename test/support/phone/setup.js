@@ -3,12 +3,15 @@
 require('react-native-gesture-handler/jestSetup')
 
 const { disk } = require('./disk')
+const { installNetworking } = require('./networking')
 
 const FAKES = {
   '@dr.pogodin/react-native-fs': './disk',
   '@react-native-async-storage/async-storage': './async-storage',
   '@react-native-camera-roll/camera-roll': './camera-roll',
+  '@react-native-clipboard/clipboard': './clipboard',
   'react-native-audio-api': './audio',
+  'react-native-keychain': './keychain',
   'react-native-permissions': './permissions',
   'react-native-share': './share',
   'react-native-video': './video',
@@ -28,4 +31,5 @@ jest.doMock('react-native-linear-gradient', () => ({ __esModule: true, default: 
 jest.doMock('react-native-nitro-modules', () => jest.requireActual('react-native-nitro-modules/src/views/callback'))
 jest.doMock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 
+installNetworking()
 afterAll(disk.erase)

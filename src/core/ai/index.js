@@ -1,0 +1,5 @@
+export { describeFailure } from './failures'
+export { suggestModel } from './models'
+export { callService } from './sagas'
+export { speechService, timingService, writerService } from './service'
+export { tryAccount } from './trial'

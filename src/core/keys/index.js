@@ -1,0 +1,5 @@
+export { SERVICES } from './account'
+export { keyActions } from './actions'
+export { keysReducer } from './reducer'
+export { keySagas, readAccount, requireAccount } from './sagas'
+export { getHasKey, getService } from './selectors'

@@ -1,0 +1,3 @@
+export const getService = (state, name) => state.keys.get(name)
+
+export const getHasKey = (state, name) => getService(state, name).saved !== null
