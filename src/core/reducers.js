@@ -1,8 +1,10 @@
 import { combineReducers } from 'redux'
 
 import { cameraReducer } from './camera'
+import { captionEdits, captionsReducer } from './captions'
 import { exportEdits, exportReducer } from './exports'
 import { historyReducer, trackHistory } from './history'
+import { keysReducer } from './keys'
 import { lifecycleReducer } from './lifecycle'
 import { faceProgressReducer, lookEdits } from './look'
 import { microphoneReducer } from './microphone'
@@ -16,22 +18,27 @@ import { settingsReducer } from './settings'
 import { takeEdits, takesReducer } from './takes'
 import { pauseSearchReducer, timelineEdits } from './timeline'
 import { voiceoverEdits, voiceoverPhaseReducer } from './voiceover'
+import { writerEdits, writerReducer } from './writer'
 
 const projectEdits = [
+  captionEdits,
   exportEdits,
   lookEdits,
   overlayEdits,
   prompterEdits,
   takeEdits,
   timelineEdits,
-  voiceoverEdits
+  voiceoverEdits,
+  writerEdits
 ]
 
 export const rootReducer = trackHistory(combineReducers({
   camera: cameraReducer,
+  captions: captionsReducer,
   export: exportReducer,
   faceProgress: faceProgressReducer,
   history: historyReducer,
+  keys: keysReducer,
   lifecycle: lifecycleReducer,
   microphone: microphoneReducer,
   notices: noticesReducer,
@@ -43,5 +50,6 @@ export const rootReducer = trackHistory(combineReducers({
   settings: settingsReducer,
   summaries: summariesReducer,
   takes: takesReducer,
-  voiceoverPhase: voiceoverPhaseReducer
+  voiceoverPhase: voiceoverPhaseReducer,
+  writer: writerReducer
 }))

@@ -1,9 +1,12 @@
 import { all, call, delay, put } from 'redux-saga/effects'
 
 import { cameraSagas } from './camera'
+import { captionSagas } from './captions'
 import { chimeSagas } from './chimes'
+import { clipboardSagas } from './clipboard'
 import { exportSagas } from './exports'
 import { historySagas } from './history'
+import { keySagas } from './keys'
 import { lifecycleSagas } from './lifecycle'
 import { lookSagas } from './look'
 import { microphoneSagas } from './microphone'
@@ -17,14 +20,18 @@ import { settingsSagas } from './settings'
 import { takeSagas } from './takes'
 import { timelineSagas } from './timeline'
 import { voiceoverSagas } from './voiceover'
+import { writerSagas } from './writer'
 
 const RESTART_MS = 1000
 
 const sagas = [
   ...cameraSagas,
+  ...captionSagas,
   ...chimeSagas,
+  ...clipboardSagas,
   ...exportSagas,
   ...historySagas,
+  ...keySagas,
   ...lifecycleSagas,
   ...lookSagas,
   ...microphoneSagas,
@@ -36,7 +43,8 @@ const sagas = [
   ...settingsSagas,
   ...takeSagas,
   ...timelineSagas,
-  ...voiceoverSagas
+  ...voiceoverSagas,
+  ...writerSagas
 ]
 
 // An uncaught error would otherwise end every saga, and with them recording and saving.

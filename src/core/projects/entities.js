@@ -84,6 +84,7 @@ export const Project = Record({
   script: Script(),
   captionTrack: CaptionTrack(),
   captionLines: List(),
+  captionedBy: {}, // by take id: 'en', 'hinglish' or 'script'
   overlays: List(),
   audio: AudioEdit(),
   draft: null

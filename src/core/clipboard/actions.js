@@ -1,0 +1,5 @@
+export const clipboardActions = {
+  COPY_ASKED: 'COPY_ASKED',
+
+  copy: text => ({ type: clipboardActions.COPY_ASKED, payload: { text } })
+}

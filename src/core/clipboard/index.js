@@ -1,0 +1,2 @@
+export { clipboardActions } from './actions'
+export { clipboardSagas } from './sagas'

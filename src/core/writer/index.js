@@ -1,0 +1,5 @@
+export { writerActions } from './actions'
+export { writerEdits } from './edits'
+export { writerReducer } from './reducer'
+export { writerSagas } from './sagas'
+export { getDraft, getTranscript, getWriter } from './selectors'
