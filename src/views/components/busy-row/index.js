@@ -1,0 +1,1 @@
+export { BusyRow } from './busy-row'
