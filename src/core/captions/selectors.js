@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from 'reselect'
 
 import { getProject, getTimeline } from '@core/projects'
+import { getSpokenScript } from '@core/prompter'
 import { placeLines } from '@core/reel/words'
 import { textOf } from '@core/speech/word-times'
 
@@ -30,7 +31,7 @@ const getCaptionedIds = createSelector([getLines], lines => new Set(lines.map(({
 /** The takes that have a script, as `scriptText`. A script that was written after recording counts for all of them. */
 function getScriptedTakes (state) {
   const takes = getTakesInReel(state)
-  const scripted = takes.some(take => take.scriptText) ? takes : takes.map(take => take.set('scriptText', ''))
+  const scripted = takes.some(take => take.scriptText) ? takes : takes.map(take => take.set('scriptText', getSpokenScript(state)))
   return scripted.filter(take => take.scriptText)
 }
 
