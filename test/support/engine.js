@@ -27,6 +27,7 @@ function createStorage () {
     if (!fs.existsSync(file(name))) throw fileFailure('missing')
     return file(name)
   }
+  const put = (name, source) => fs.writeFileSync(made(name), fs.readFileSync(source))
   const withFile = (opened, task) => {
     try {
       return task(opened)
@@ -35,18 +36,23 @@ function createStorage () {
     }
   }
 
-  const storage = {
+  return {
     /** The path on disk of one of the app's files. */
     file,
     /** Copies a file from disk into the app's folder. */
-    put: (name, source) => fs.writeFileSync(made(name), fs.readFileSync(source)),
+    put,
     /** Stores what seed.js's buildProject gives, and returns its plan. */
     putProject ({ project, media }) {
-      for (const [name, source] of Object.entries(media)) storage.put(name, source)
+      for (const [name, source] of Object.entries(media)) put(name, source)
       return makePlan(project)
     },
-    /** Writing past this many bytes of a file fails as a full disk does. */
-    roomBytes: Infinity,
+    putPicture (dataUrl) {
+      fs.writeFileSync(file('canvas.png'), dataUrl.split(',')[1], 'base64')
+      return file('canvas.png')
+    },
+    refuseAsFull () {
+      throw fileFailure('disk-full')
+    },
     erase: () => fs.rmSync(folder, { recursive: true, force: true }),
 
     files: {
@@ -61,13 +67,13 @@ function createStorage () {
       }),
       writeBase64: (name, text, position = 0) => withFile(fs.openSync(made(name), fs.constants.O_RDWR | fs.constants.O_CREAT), opened => {
         const bytes = Buffer.from(text, 'base64')
-        if (position + bytes.length > storage.roomBytes) throw fileFailure('disk-full')
         fs.writeSync(opened, bytes, 0, bytes.length, position)
       })
     }
   }
-  return storage
 }
+
+const READ_CANVAS = "document.querySelector('canvas').toDataURL()"
 
 /** The script that react-native-webview runs for `postMessage` on each phone. */
 const deliver = (platform, text) =>
@@ -101,6 +107,9 @@ async function openWebView (browser, storage, { platform = 'android', onReport }
     run: (...args) => link.call(...args).catch(error => {
       throw Object.assign(error, { stack: error.detail ?? error.stack })
     }),
+    /** The path of a picture of the player's canvas. */
+    readCanvas: async () => storage.putPicture(await page.evaluate(READ_CANVAS)),
+    kill: () => devTools.send('Page.crash').catch(() => {}),
     close () {
       link.close()
       return page.close()
@@ -123,13 +132,16 @@ const test = base.extend({
     storage.erase()
   },
 
+  /** Opens WebViews on the storage. The test fails if any of them has a complaint. */
+  open: async ({ browser, storage }, use) => {
+    const opened = []
+    await use(async options => opened[opened.push(await openWebView(browser, storage, options)) - 1])
+    await Promise.all(opened.map(webView => webView.close()))
+    expect(opened.flatMap(webView => webView.complaints)).toEqual([])
+  },
+
   /** `run(job, args, { onProgress, signal })`, with the storage's `put`, `putProject` and `file`. */
-  engine: async ({ browser, storage }, use) => {
-    const webView = await openWebView(browser, storage)
-    await use({ ...storage, ...webView })
-    await webView.close()
-    expect(webView.complaints).toEqual([])
-  }
+  engine: async ({ open, storage }, use) => use({ ...storage, ...await open() })
 })
 
-module.exports = { test, expect, assets, createStorage, deliver, openWebView, startEngine }
+module.exports = { test, expect, assets, deliver, openWebView, READ_CANVAS, startEngine }

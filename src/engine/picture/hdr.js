@@ -3,10 +3,11 @@
 
 // ITU-R BT.2408 puts an 18 % grey card at 38 % of the signal in both HLG and PQ, and at 26 of white's 203 nits.
 const GREY_SIGNAL = 0.38
-const GREY_IN_SDR = 0.39
+// That is 0.39 in sRGB. A little less keeps some room above white.
+const GREY_IN_SDR = 0.365
 const SIDE = 16
 
-const lifts = new Map()
+const gains = new Map()
 
 function measureGrey (transfer) {
   const planes = new Uint8Array(SIDE * SIDE * 1.5).fill(128).fill(16 + 219 * GREY_SIGNAL, 0, SIDE * SIDE)
@@ -18,21 +19,18 @@ function measureGrey (transfer) {
   return ctx.getImageData(SIDE / 2, SIDE / 2, 1, 1).data[1] / 255
 }
 
-// Screening a picture with itself at strength `lift` gives x + lift * x * (1 - x): brighter, and never clipped.
-function liftFor (transfer) {
-  if (!lifts.has(transfer)) {
-    const grey = measureGrey(transfer)
-    lifts.set(transfer, Math.min(1, (GREY_IN_SDR - grey) / (grey * (1 - grey))))
-  }
-  return lifts.get(transfer)
+function gainFor (transfer) {
+  if (!gains.has(transfer)) gains.set(transfer, GREY_IN_SDR / measureGrey(transfer))
+  return gains.get(transfer)
 }
 
 /** Corrects what was just drawn, inside the clip, if it came from HDR footage. */
 export function brightenHdr (ctx, { transfer }) {
-  const lift = transfer === 'hlg' || transfer === 'pq' ? liftFor(transfer) : 0
-  if (lift <= 0) return
+  const gain = transfer === 'hlg' || transfer === 'pq' ? gainFor(transfer) : 1
+  if (gain <= 1) return
+  // Adding the picture to itself scales all three channels alike. A curve would take the colour out of light skin.
   ctx.save()
-  Object.assign(ctx, { globalCompositeOperation: 'screen', globalAlpha: lift })
+  Object.assign(ctx, { globalCompositeOperation: 'lighter', globalAlpha: Math.min(1, gain - 1) })
   ctx.drawImage(ctx.canvas, 0, 0)
   ctx.restore()
 }

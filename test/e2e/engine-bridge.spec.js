@@ -1,0 +1,4 @@
+const { test } = require('../support/engine')
+const { describeEngine } = require('../support/engine-suite')
+
+describeEngine(test)
