@@ -11,6 +11,7 @@ import { microphoneReducer } from './microphone'
 import { screenReducer } from './navigation'
 import { noticesReducer } from './notices'
 import { overlayEdits } from './overlays'
+import { palmReducer } from './palm'
 import { previewReducer } from './preview'
 import { createProjectReducer, summariesReducer } from './projects'
 import { prompterEdits, prompterReducer } from './prompter'
@@ -43,6 +44,7 @@ export const rootReducer = trackHistory(combineReducers({
   microphone: microphoneReducer,
   notices: noticesReducer,
   pauseSearch: pauseSearchReducer,
+  palm: palmReducer,
   preview: previewReducer,
   project: createProjectReducer(projectEdits),
   prompter: prompterReducer,

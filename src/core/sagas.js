@@ -13,6 +13,7 @@ import { microphoneSagas } from './microphone'
 import { navigationSagas } from './navigation'
 import { noticeActions } from './notices'
 import { overlaySagas } from './overlays'
+import { palmSagas } from './palm'
 import { previewSagas } from './preview'
 import { projectSagas } from './projects'
 import { prompterSagas } from './prompter'
@@ -37,6 +38,7 @@ const sagas = [
   ...microphoneSagas,
   ...navigationSagas,
   ...overlaySagas,
+  ...palmSagas,
   ...previewSagas,
   ...projectSagas,
   ...prompterSagas,

@@ -1,7 +1,7 @@
 // When a palm counts. People talk with their hands, so it has to stay open and nearly still.
 import { distance } from '@core/vision/regions'
 
-export const HOLD_MS = 800
+const HOLD_MS = 800
 
 // Two sightings far apart say nothing of what the hand did between them.
 const MIN_SIGHTINGS = 3
@@ -41,3 +41,5 @@ export function followHolds (holds, { at, palms }, previousLookAt) {
 
 /** From 0 to 1, where 1 is a palm that counts. */
 export const progressOf = hold => Math.min(1, (hold.seenAt - hold.since) / HOLD_MS, (hold.sightings - 1) / (MIN_SIGHTINGS - 1))
+
+export const finishedHold = holds => holds.find(hold => progressOf(hold) === 1)

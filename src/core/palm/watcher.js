@@ -3,7 +3,7 @@
 import { assets } from '@core/assets'
 import { restAfter } from '@core/vision/palm-search'
 
-import { report } from './sightings'
+import { RETRY_MS, report } from './sightings'
 
 let worker = null
 let onWorkerError = null
@@ -20,13 +20,15 @@ function startWorker () {
 
 async function look (video, watchId) {
   const assetsUrl = await assets.locate('')
+  await video.play()
+  const at = Date.now()
   const frame = new VideoFrame(video)
   const { port1: reply, port2 } = new MessageChannel()
   worker ??= startWorker()
   worker.postMessage({ frame, watchId, assetsUrl }, [frame, port2])
   return new Promise((resolve, reject) => {
     onWorkerError = reject
-    reply.onmessage = ({ data }) => data.error ? reject(new Error(data.error)) : resolve(data)
+    reply.onmessage = ({ data }) => data.error ? reject(new Error(data.error)) : resolve({ at, ...data })
   }).finally(() => reply.close())
 }
 
@@ -34,23 +36,18 @@ async function look (video, watchId) {
 export function watchHands (track) {
   const watchId = ++watches
   const video = Object.assign(document.createElement('video'), { muted: true, playsInline: true, srcObject: new MediaStream([track]) })
-  let isWatching = true
+
+  // A camera that was closed or unplugged in mid-look is not the watcher's to report.
+  const isWatching = () => Boolean(video.srcObject?.active)
 
   async function watch () {
-    await video.play()
-    while (video.srcObject?.active) {
-      const at = Date.now()
-      const seen = await look(video, watchId)
-      if (isWatching) report({ at, ...seen })
-      await new Promise(resolve => setTimeout(resolve, restAfter(Date.now() - at)))
+    while (isWatching()) {
+      const sighting = await look(video, watchId).catch(error => ({ error: error.message }))
+      if (isWatching()) report(sighting)
+      await new Promise(resolve => setTimeout(resolve, sighting.error ? RETRY_MS : restAfter(Date.now() - sighting.at)))
     }
   }
 
-  // A camera that was unplugged in mid-look is the camera service's to report.
-  watch().catch(error => isWatching && track.readyState === 'live' && report({ error: error.message }))
-
-  return () => {
-    isWatching = false
-    video.srcObject = null
-  }
+  watch()
+  return () => { video.srcObject = null }
 }

@@ -10,7 +10,7 @@ import { HAND_LANDMARKER, PALM_DETECTOR } from '@core/vision/hand'
 import { beginLook, createPalmSearch, endLook, isLooking, nextRun, restAfter, takeOutputs } from '@core/vision/palm-search'
 import { toPicture } from '@core/vision/picture'
 
-import { report } from './sightings'
+import { RETRY_MS, report } from './sightings'
 
 // The quarter turns clockwise that bring a frame upright.
 const TURNS = { up: 0, left: 1, down: 2, right: 3 }
@@ -74,7 +74,7 @@ function watch (output, models) {
       }
     } catch (error) {
       scheduleOnRN(report, { error: error.message })
-      nextLookAt = Infinity
+      nextLookAt = at + RETRY_MS
     } finally {
       frame.dispose()
       lastFrameAt = Date.now()

@@ -4,6 +4,7 @@ require('react-native-gesture-handler/jestSetup')
 
 const { disk } = require('./disk')
 const { installNetworking } = require('./networking')
+const { withRuntimes } = require('./worklet-runtime')
 
 const FAKES = {
   '@dr.pogodin/react-native-fs': './disk',
@@ -11,11 +12,13 @@ const FAKES = {
   '@react-native-camera-roll/camera-roll': './camera-roll',
   '@react-native-clipboard/clipboard': './clipboard',
   'react-native-audio-api': './audio',
+  'react-native-fast-tflite': './tflite',
   'react-native-keychain': './keychain',
   'react-native-permissions': './permissions',
   'react-native-share': './share',
   'react-native-video': './video',
   'react-native-vision-camera': './vision-camera',
+  'react-native-vision-camera-worklets': './worklet-runtime',
   'react-native-webview': './webview'
 }
 
@@ -30,6 +33,7 @@ jest.doMock('react-native-get-random-values', () => ({}))
 jest.doMock('react-native-linear-gradient', () => ({ __esModule: true, default: 'LinearGradient' }))
 jest.doMock('react-native-nitro-modules', () => jest.requireActual('react-native-nitro-modules/src/views/callback'))
 jest.doMock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.doMock('react-native-worklets', () => withRuntimes(jest.requireActual('react-native-worklets')))
 
 installNetworking()
 afterAll(disk.erase)
