@@ -23,9 +23,9 @@ function * watchCamera () {
   yield takeLatest(cameraActions.FOCUSED, applyFocus)
   yield takeEvery([cameraActions.OPENED, cameraActions.FAILED, cameraActions.CLOSED], remember)
   yield throttle(GESTURE_SAVE_GAP_MS, [cameraActions.LAYOUT_CHANGED, cameraActions.SWAPPED, cameraActions.LENS_ADJUSTED], remember)
-  yield takeEvery(eventChannel(emit => cameraService.subscribe(emit)), function * (error) {
-    yield put(cameraActions.lost(explain(error)))
-  })
+  // Wrapped in its action first, because a channel throws an Error that is passed through it.
+  const losses = eventChannel(emit => cameraService.subscribe(error => emit(cameraActions.lost(explain(error)))))
+  yield takeEvery(losses, function * (action) { yield put(action) })
 }
 
 export const cameraSagas = [fork(watchCamera), fork(ownCamera), fork(applyAdjustments), fork(reportSwitches)]

@@ -1,4 +1,4 @@
-import { call, cancel, delay, fork, join, put, race, select, take, throttle } from 'redux-saga/effects'
+import { call, cancel, delay, fork, join, put, race, select, take } from 'redux-saga/effects'
 
 import { cameraActions } from '@core/camera/actions'
 import { explain } from '@core/camera/messages'
@@ -10,6 +10,7 @@ import { getInputName } from '@core/microphone/selectors'
 import { palmActions } from '@core/palm/actions'
 import { Take } from '@core/projects/entities'
 import { getProject } from '@core/projects/selectors'
+import { getTakeScript } from '@core/prompter/selectors'
 import { takeFile } from '@core/reel/paths'
 import { getSettings } from '@core/settings/selectors'
 import { newId } from '@core/utils'
@@ -47,6 +48,7 @@ function planTake (state) {
     ...named,
     ...Object.fromEntries(footage),
     ...getQuality(state),
+    ...getTakeScript(state),
     micSource: getInputName(state),
     layoutEvents: [{ tMs: 0, ...getLayout(state) }]
   })
@@ -77,12 +79,19 @@ function * tick (startedAt) {
 }
 
 function * followLayout (current, startedAt) {
-  // If this write fails, only a take that is also killed would miss these moves.
-  yield throttle(JOURNAL_GAP_MS, LAYOUT_CHANGES, () => attempt(TIMEOUTS_MS.control, () => journal.note(current.take)))
   while (true) {
     const layout = yield select(getLayout)
     current.take = current.take.update('layoutEvents', events => withLayoutEvent(events, layout, Date.now() - startedAt))
     yield take(LAYOUT_CHANGES)
+  }
+}
+
+function * keepJournal (current) {
+  let noted = current.take
+  while (true) {
+    yield delay(JOURNAL_GAP_MS)
+    // If this write fails, only a take that is also killed would miss the latest moves.
+    if (current.take !== noted) yield call(attempt, TIMEOUTS_MS.control, () => journal.note(noted = current.take))
   }
 }
 
@@ -98,7 +107,7 @@ function * roll (planned, recording, limitMs, stopWanted) {
   const startedAt = Date.now()
   const current = { take: planned }
   yield put(takeActions.started(startedAt, limitMs))
-  const companions = [yield fork(tick, startedAt), yield fork(followLayout, current, startedAt)]
+  const companions = [yield fork(tick, startedAt), yield fork(followLayout, current, startedAt), yield fork(keepJournal, current)]
 
   const { asked, ended } = yield race({
     asked: join(stopWanted),
