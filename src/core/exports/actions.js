@@ -15,7 +15,6 @@ export const exportActions = {
   chooseCover: reelMs => ({ type: exportActions.COVER_CHOSEN, payload: { reelMs }, meta: STEP }),
   chooseResolution: resolution => ({ type: exportActions.RESOLUTION_CHOSEN, payload: { resolution } }),
   start: () => ({ type: exportActions.START_ASKED }),
-  /** Stops an export, or puts a finished one aside, and goes back to the choices. */
   cancel: () => ({ type: exportActions.CANCEL_ASKED }),
   progressed: progress => ({ type: exportActions.PROGRESSED, payload: { progress } }),
   /** `reel` is `{ path, title, bytes }`. */

@@ -56,7 +56,7 @@ export const TextOverlay = Record({
   id: null,
   text: '',
   x: 0.5,
-  y: 0.3,
+  y: 0.2,
   start: null,
   end: null,
   font: 'montserrat',

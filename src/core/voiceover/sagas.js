@@ -1,10 +1,10 @@
-import { all, call, fork, join, put, select, take, takeEvery, takeLeading } from 'redux-saga/effects'
+import { all, call, fork, put, select, take, takeEvery, takeLeading } from 'redux-saga/effects'
 
 import { files } from '@core/files'
 import { getUndoableIds, historyActions } from '@core/history'
 import { lifecycleActions } from '@core/lifecycle'
 import { recordVoice } from '@core/microphone'
-import { navigationActions } from '@core/navigation'
+import { getScreen, navigationActions } from '@core/navigation'
 import { noticeActions } from '@core/notices'
 import { getPlayheadMs, previewActions, releasePreviewSound } from '@core/preview'
 import { getProject, getTimeline, projectFile } from '@core/projects'
@@ -16,19 +16,20 @@ import { SHORTEST_VOICEOVER_MS, getVoiceoverRefusal } from './selectors'
 
 const folderOf = projectId => projectFile(projectId, 'voiceovers')
 
-function * awaitEnding () {
-  yield take([voiceoverActions.STOP_ASKED, previewActions.ENDED, navigationActions.SCREEN_SHOWN, lifecycleActions.FOREGROUND_CHANGED])
-}
+const ENDINGS = [voiceoverActions.STOP_ASKED, previewActions.ENDED, navigationActions.SCREEN_SHOWN, lifecycleActions.FOREGROUND_CHANGED]
+
+const isEnding = ({ type, payload }) => ENDINGS.includes(type) && !payload?.isForeground
 
 function * capture (stem) {
   yield put(previewActions.pause())
   yield call(releasePreviewSound)
   const recording = yield call(recordVoice, stem)
-  // The system's permission prompt takes the foreground, so that counts as an ending only from here.
-  const ending = yield fork(awaitEnding)
-  yield put(voiceoverActions.phaseChanged('recording'))
-  yield put(previewActions.play({ muted: true }))
-  yield join(ending)
+  // The creator may have left while the microphone opened.
+  if ((yield select(getScreen)) === 'Editor') {
+    yield put(voiceoverActions.phaseChanged('recording'))
+    yield put(previewActions.play({ muted: true }))
+    yield take(isEnding)
+  }
   yield put(voiceoverActions.phaseChanged('saving'))
   yield put(previewActions.pause())
   return yield call(recording.stop)

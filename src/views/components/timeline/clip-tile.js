@@ -1,3 +1,4 @@
+import { useRef } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 
 import { Control } from '@components/control'
@@ -10,19 +11,30 @@ import { CLIP_HEIGHT, multiplesOf, placeSpan } from './metrics'
 
 const PICTURE_WIDTH = 40
 const ROOM_FOR_FACTS = 52
+const TAP_SLOP = 6
 
 const factsOf = ({ startMs, endMs, speed, gain }) =>
   [formatSeconds(endMs - startMs), speed !== 1 && `${speed}×`, gain !== 1 && `${Math.round(gain * 100)}%`].filter(Boolean)
 
+/** A browser clicks whatever a drag began and ended on, and a clip slides along under the pointer. */
+function useTapOnly (onTap) {
+  const downX = useRef()
+  return {
+    onPointerDown: ({ nativeEvent }) => { downX.current = nativeEvent.pageX },
+    onPress: event => Math.abs(event?.nativeEvent.pageX - downX.current) > TAP_SLOP || onTap()
+  }
+}
+
 export function ClipTile ({ clip, number, thumbnailPath, view: { scale, fromMs, toMs }, onPress }) {
   const tone = useTone()
   const uri = useFileUri(thumbnailPath)
+  const tap = useTapOnly(onPress)
   const place = placeSpan(clip, scale)
   const facts = factsOf(clip)
   // A clip can be many screens long, so only the pictures in view are drawn.
   const pictures = uri ? multiplesOf(PICTURE_WIDTH, (fromMs - clip.startMs) * scale, (Math.min(toMs, clip.endMs) - clip.startMs) * scale) : []
   return (
-    <Control label={`Clip ${number}, ${facts.join(', ')}`} onPress={onPress} style={[styles.clip, place]}>
+    <Control label={`Clip ${number}, ${facts.join(', ')}`} {...tap} style={[styles.clip, place]}>
       <View style={[styles.film, { backgroundColor: tone.outline }]}>
         {pictures.map(left => <Image key={left} aria-hidden source={{ uri }} fadeDuration={0} style={[styles.picture, { left }]} />)}
         {place.width >= ROOM_FOR_FACTS && (

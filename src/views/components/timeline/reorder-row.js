@@ -24,7 +24,7 @@ export function ReorderRow ({ clips, thumbnails, lifted: { from, to, x, firstX }
     .map((clip, index) => ({ clip, index, x: index === from ? x : firstX + slotOf(index) * SLOT_WIDTH }))
     .filter(({ x }) => x > -SLOT_WIDTH && x < width + SLOT_WIDTH)
   return (
-    <View aria-hidden style={[styles.row, { backgroundColor: useTone().ground }]}>
+    <View aria-hidden testID='reorder' style={[styles.row, { backgroundColor: useTone().ground }]}>
       {tiles.map(({ clip, index, x }) => <Tile key={clip.id} number={index + 1} path={thumbnails.get(clip.takeId)} x={x} isLifted={index === from} />)}
     </View>
   )

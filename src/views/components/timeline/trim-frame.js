@@ -12,7 +12,7 @@ import { timelineActions, trimRanges } from '@core/timeline'
 import { formatSeconds } from '@core/utils'
 import { TARGET, radius, space, useTone } from '@styles'
 
-import { CLIP_HEIGHT, placeSpan } from './metrics'
+import { CLIP_HEIGHT, FRAME_MS, placeSpan } from './metrics'
 
 const GRIP_WIDTH = 14
 const STEP_MS = 100
@@ -64,13 +64,13 @@ export function TrimFrame ({ clip, scale, scrub }) {
 
   function onSlide (edge, sourceMs) {
     setDraft({ [edge]: sourceMs })
-    scrub.seek(toReelTime(clip, sourceMs))
+    scrub.seek(Math.min(toReelTime(clip, sourceMs), clip.endMs - FRAME_MS))
   }
 
   function onTrim (edge, sourceMs) {
     setDraft(null)
     dispatch(timelineActions.trim(clip.id, edge, sourceMs))
-    scrub.release(edge === 'inMs' ? clip.startMs : reelTimeOf(sourceMs) - 1)
+    scrub.release(edge === 'inMs' ? clip.startMs : reelTimeOf(sourceMs) - FRAME_MS)
   }
 
   const shared = { clip, scale, scrub, onSlide, onTrim }

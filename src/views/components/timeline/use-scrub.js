@@ -8,7 +8,8 @@ import { usePlayhead } from '@components/reel-preview'
 import { previewActions } from '@core/preview'
 import { clamp } from '@core/reel/numbers'
 
-const FRAME_MS = 1000 / 30
+import { FRAME_MS } from './metrics'
+
 const FLICK_POINTS_PER_SECOND = 300
 const GLIDE = { duration: 450, easing: Easing.out(Easing.cubic) }
 const GLIDE_SECONDS = 0.15

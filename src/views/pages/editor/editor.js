@@ -23,15 +23,16 @@ function Workspace ({ isRecording }) {
   // `tool` is what the dock shows, and `id` the clip or overlay that it works on.
   const [{ tool, id }, setFocus] = useState(AT_REST)
   const open = (tool, id) => setFocus({ tool, id })
-  const lock = isRecording && styles.locked
+  // While a voiceover records, nothing may move the playhead or change the reel under it.
+  const lock = isRecording ? { inert: true, 'aria-hidden': true, style: styles.locked } : {}
   return (
     <>
-      <View style={[styles.stage, lock]}>
+      <View {...lock} style={[styles.stage, lock.style]}>
         <ReelPreview>
           <OverlayHandles selectedId={id} onPick={picked => picked !== id && open('overlay', picked)} />
         </ReelPreview>
       </View>
-      <View aria-hidden={isRecording} style={lock}>
+      <View {...lock}>
         <Transport />
         {tool !== 'look' && <Timeline selectedId={id} onPickClip={picked => picked === id ? setFocus(AT_REST) : open('clip', picked)} />}
       </View>

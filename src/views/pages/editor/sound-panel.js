@@ -8,7 +8,6 @@ import { StayAwake } from '@components/stay-awake'
 import { Toggle } from '@components/toggle'
 import { getProject } from '@core/projects'
 import { timelineActions } from '@core/timeline'
-import { formatSeconds } from '@core/utils'
 import { getVoiceoverPhase, getVoiceoverRefusal, getVoiceovers, voiceoverActions } from '@core/voiceover'
 
 import { Panel, Row, Shelf } from './panel'
@@ -40,14 +39,8 @@ function Controls () {
       <Toggle label='Voice cleanup' hint='Less rumble, a clearer and more even voice' value={cleanup} onChange={isOn => dispatch(timelineActions.setCleanup(isOn))} />
       <Shelf>
         <Button icon='mic' label='Record voiceover' kind='primary' reason={refusal} onPress={() => dispatch(voiceoverActions.record())} />
-        {voiceovers.map(({ id, durationMs }, index) => (
-          <Button
-            key={id}
-            icon='delete-outline'
-            label={`Voiceover ${index + 1}`}
-            name={`Remove Voiceover ${index + 1}, ${formatSeconds(durationMs)}`}
-            onPress={() => dispatch(voiceoverActions.remove(id))}
-          />
+        {voiceovers.map(({ id }, index) => (
+          <Button key={id} icon='delete-outline' label={`Remove ${index + 1}`} name={`Remove voiceover ${index + 1}`} onPress={() => dispatch(voiceoverActions.remove(id))} />
         ))}
       </Shelf>
     </>
