@@ -10,10 +10,12 @@ function addCaptions (project, { method, source, takeIds, lines }) {
   const added = lines.filter(({ takeId }) => present.has(takeId)).map(line => withWords(CaptionLine(line), line.words))
   // A take in which no words were found keeps the lines that it has.
   const replaced = new Set(added.map(({ takeId }) => takeId))
+  const kept = project.captionLines.filter(({ takeId }) => !replaced.has(takeId))
+  const done = takeIds.filter(id => !kept.some(({ takeId }) => takeId === id))
   return project.merge({
-    captionLines: project.captionLines.filter(({ takeId }) => !replaced.has(takeId)).concat(added),
+    captionLines: kept.concat(added),
     captionTrack: added.length > 0 ? project.captionTrack.set('source', source) : project.captionTrack,
-    captionedBy: { ...project.captionedBy, ...Object.fromEntries(takeIds.map(id => [id, method])) }
+    captionedBy: { ...project.captionedBy, ...Object.fromEntries(done.map(id => [id, method])) }
   })
 }
 

@@ -1,5 +1,7 @@
 import { Map, Record } from 'immutable'
 
+import { navigationActions } from '@core/navigation'
+
 import { SERVICES } from './account'
 import { keyActions } from './actions'
 
@@ -17,6 +19,9 @@ export function keysReducer (state = Map(SERVICES.map(name => [name, Service()])
     case keyActions.KEY_FORM_CHANGED:
     case keyActions.KEY_TEST_CANCELLED:
       return state.setIn([payload.name, 'report'], null)
+    case navigationActions.SCREEN_SHOWN:
+      // A failure is still worth knowing on the next visit.
+      return state.map(service => ['good', 'invalid'].includes(service.report?.status) ? service.remove('report') : service)
     default:
       return state
   }

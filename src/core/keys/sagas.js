@@ -3,7 +3,6 @@ import { call, fork, put, takeEvery, takeLatest } from 'redux-saga/effects'
 import { callService, suggestModel, tryAccount } from '@core/ai'
 import { lifecycleActions } from '@core/lifecycle'
 import { navigationActions } from '@core/navigation'
-import { noticeActions } from '@core/notices'
 import { failure } from '@core/utils'
 
 import { SERVICES, describeAccount, readForm } from './account'
@@ -11,17 +10,16 @@ import { keyActions } from './actions'
 import { keyService } from './service'
 
 // The store's own errors are not shown: they may quote what was being stored.
-const inVault = (task, message) => task.catch(() => { throw failure('key-storage', message) })
+const inVault = (task, message, extra) => task.catch(() => { throw failure('key-storage', message, extra) })
 
 /** The account saved for a service, or null. */
-export const readAccount = name => inVault(keyService.read(name), `Your ${name} key could not be read. Enter it again in Keys.`)
+export const readAccount = name => inVault(keyService.read(name), `Your ${name} key could not be read. Enter it again in Keys.`, { service: name })
 
 /** The account saved for a service. Without one, opens Keys with a notice and returns null. */
 export function * requireAccount (name) {
   const account = yield call(readAccount, name)
   if (account) return account
-  yield put(navigationActions.go('Keys', { service: name }))
-  yield put(noticeActions.show(`Add a ${name} key first`))
+  yield put(navigationActions.go('Keys', { service: name, isNeeded: true }))
   return null
 }
 

@@ -26,9 +26,11 @@ export function plates (ctx, spans, colour, { padding, height, radius }) {
   ctx.fill()
 }
 
-export function scaledAbout (ctx, { x, y, width }, scale, draw) {
+/** Runs `draw` scaled, and tilted in radians, about the middle of a piece. */
+export function posed (ctx, { x, y, width }, { scale = 1, tilt = 0 }, draw) {
   ctx.save()
   ctx.translate(x + width / 2, y)
+  ctx.rotate(tilt)
   ctx.scale(scale, scale)
   ctx.translate(-x - width / 2, -y)
   draw()

@@ -49,7 +49,7 @@ export function Captions ({ rows, track, replacement, onChangeTrack, onReplace, 
       {replacement && (
         <ConfirmSheet
           title='Replace your edits?'
-          message={`You have corrected ${formatCount(replacement.editedCount, 'line')}. New captions will take their place.`}
+          message={`New captions will replace the ${formatCount(replacement.editedCount, 'line')} that you corrected.`}
           confirmLabel='Replace'
           onConfirm={onReplace}
           onClose={onKeep}

@@ -60,8 +60,8 @@ export function Stage ({ rows, wantsCaption }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexDirection: 'row', paddingHorizontal: space.l, paddingTop: space.s, gap: space.s },
+  stage: { flexDirection: 'row', paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.xs, gap: space.s },
   picture: { flex: 1 },
-  side: { minWidth: TARGET, justifyContent: 'flex-end', paddingBottom: space.xs },
+  side: { minWidth: TARGET, justifyContent: 'flex-end' },
   clock: { alignItems: 'flex-end' }
 })

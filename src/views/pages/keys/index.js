@@ -8,14 +8,14 @@ import { navigationActions } from '@core/navigation'
 
 import { Keys } from './keys'
 
-/** `route.params.service` is the service that another screen sent the creator here for. */
+/** `route.params` may name the `service` that another screen sent the creator here for, and say that its key `isNeeded`. */
 export function KeysPage ({ navigation, route }) {
   const dispatch = useDispatch()
-  const askedFor = route.params?.service
+  const { service = 'speech', isNeeded } = route.params ?? {}
   const [typed, setTyped] = useState({})
   const [leaving, setLeaving] = useState(null)
-  const hasSpeechKey = useSelector(state => getHasKey(state, 'speech'))
-  const scriptRefusal = useSelector(state => askedFor === 'speech' ? getCaptionRefusal(state, 'script') : 'Open a reel and go to Captions first')
+  const hasKey = useSelector(state => getHasKey(state, service))
+  const scriptRefusal = useSelector(state => route.params ? getCaptionRefusal(state, 'script') : 'Open a reel and go to Captions first')
 
   const hasUnsavedText = Object.values(typed).some(fields => Object.values(fields).some(Boolean))
   usePreventRemove(hasUnsavedText, ({ data }) => setLeaving(data.action))
@@ -27,10 +27,11 @@ export function KeysPage ({ navigation, route }) {
 
   return (
     <Keys
-      firstOpen={askedFor ?? 'speech'}
+      firstOpen={service}
+      notice={isNeeded && !hasKey ? `Add a ${service} key first` : null}
       typed={typed}
       onType={(name, fields) => setTyped(all => ({ ...all, [name]: fields }))}
-      scriptOffer={hasSpeechKey ? null : { reason: scriptRefusal, onPress: captionWithScript }}
+      scriptOffer={service === 'speech' && !hasKey ? { reason: scriptRefusal, onPress: captionWithScript } : null}
       leaving={leaving && { onConfirm: () => navigation.dispatch(leaving), onClose: () => setLeaving(null) }}
     />
   )

@@ -17,20 +17,30 @@ const FACTS = [
   ['vpn-key', 'A key goes only to the address that you saved it with.']
 ]
 
-function ScriptOffer (props) {
+function NoKeyCard ({ notice, scriptOffer }) {
   return (
-    <View style={[styles.offer, { backgroundColor: useTone().raised }]}>
-      <Label kind='small' style={styles.fill}>No key? Your script can be timed to your voice on this device.</Label>
-      <Button label='Use my script' {...props} />
+    <View style={[styles.card, { backgroundColor: useTone().raised }]}>
+      {notice && (
+        <View style={styles.row}>
+          <Icon name='info-outline' size={20} colour='accent' />
+          <Label role='alert' kind='control' style={styles.fill}>{notice}</Label>
+        </View>
+      )}
+      {scriptOffer && (
+        <View style={styles.row}>
+          <Label kind='small' style={styles.fill}>No key? Your script can be timed to your voice on this device.</Label>
+          <Button label='Use my script' {...scriptOffer} />
+        </View>
+      )}
     </View>
   )
 }
 
-export function Keys ({ firstOpen, typed, onType, scriptOffer, leaving }) {
+export function Keys ({ firstOpen, notice, typed, onType, scriptOffer, leaving }) {
   const [open, setOpen] = useState(firstOpen)
   return (
     <PageFrame title='Keys' scroll>
-      {scriptOffer && firstOpen === 'speech' && <ScriptOffer {...scriptOffer} />}
+      {(notice || scriptOffer) && <NoKeyCard notice={notice} scriptOffer={scriptOffer} />}
       <View>
         {SERVICES.map(name => (
           <ServiceSection
@@ -56,6 +66,7 @@ export function Keys ({ firstOpen, typed, onType, scriptOffer, leaving }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  offer: { flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m, borderRadius: radius.m },
+  card: { gap: space.s, padding: space.m, borderRadius: radius.m },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   fact: { flexDirection: 'row', gap: space.m }
 })

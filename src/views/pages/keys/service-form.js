@@ -11,7 +11,7 @@ import { Label } from '@components/label'
 import { getService, keyActions } from '@core/keys'
 import { space } from '@styles'
 
-const ADDRESS_HINT = 'Where your service listens. Its site lists this near your key, as the “base URL” of its OpenAI-compatible API.'
+const ADDRESS_HINT = 'The web address of the AI service that gave you the key. Its site calls this the OpenAI-compatible “base URL”.'
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off', spellCheck: false }
 
 function Outcome ({ status, message }) {
