@@ -21,7 +21,7 @@ function openings (outcome, when = () => true) {
 const withBack = ({ lenses }) => lenses.includes('back')
 
 async function atCamera () {
-  await app.show('Camera')
+  await app.show('Camera', 1000)
   devices.calls.length = devices.chimes.length = 0
 }
 

@@ -12,6 +12,9 @@ const TONES = {
 const VOLUME = 0.5
 const ATTACK = 0.008
 
+/** In milliseconds. */
+export const lengthOf = name => Math.max(...TONES[name].map(([, start, length]) => start + length)) * 1000
+
 /** Plays a chime on a Web Audio context, and returns its length in milliseconds. */
 export function playTones (context, name) {
   const now = context.currentTime
@@ -28,5 +31,5 @@ export function playTones (context, name) {
     oscillator.start(now + start)
     oscillator.stop(now + start + length)
   }
-  return Math.max(...TONES[name].map(([, start, length]) => start + length)) * 1000
+  return lengthOf(name)
 }

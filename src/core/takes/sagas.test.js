@@ -16,7 +16,7 @@ const raisePalm = (heldMs = 800) => app.send(palmActions.raised(Date.now() - hel
 
 beforeEach(async () => {
   await app.install()
-  await app.show('Camera')
+  await app.show('Camera', 1000)
   devices.chimes.length = 0
 })
 
