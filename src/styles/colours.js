@@ -2,6 +2,7 @@ const shared = {
   accent: '#FF492F', // only 3.4:1 against white: for icons and large text
   onAccent: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.55)',
+  glass: 'rgba(255, 255, 255, 0.18)', // a control's face over shaded footage
   warning: '#FFD60A',
   good: '#2FB66D'
 }

@@ -18,5 +18,6 @@ export const type = {
   body: { fontSize: 15, lineHeight: 21 },
   control: { fontSize: 14, fontWeight: '600' },
   small: { fontSize: 13, lineHeight: 18 },
+  caption: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
   time: { fontSize: 13, fontFamily: mono }
 }

@@ -1,1 +1,2 @@
 export { Icon } from './icon'
+export { MODE_ICONS } from './mode-icons'

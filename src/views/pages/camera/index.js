@@ -1,3 +1,1 @@
-import { PageFrame } from '@layouts/page-frame'
-
-export const CameraPage = () => <PageFrame title='Camera' />
+export { CameraPage } from './camera'

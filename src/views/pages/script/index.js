@@ -1,3 +1,1 @@
-import { PageFrame } from '@layouts/page-frame'
-
-export const ScriptPage = () => <PageFrame title='Script' />
+export { ScriptPage } from './script'

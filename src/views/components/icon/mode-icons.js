@@ -1,0 +1,1 @@
+export const MODE_ICONS = { selfie: 'person', back: 'landscape', dual: 'picture-in-picture' }

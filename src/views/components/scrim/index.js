@@ -1,0 +1,1 @@
+export { Scrim } from './scrim'

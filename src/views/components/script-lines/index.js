@@ -1,0 +1,1 @@
+export { ScriptLines } from './script-lines'

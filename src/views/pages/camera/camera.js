@@ -1,0 +1,56 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSelector } from 'react-redux'
+
+import { StayAwake } from '@components/stay-awake'
+import { getCameraError } from '@core/camera'
+import { getScreen } from '@core/navigation'
+import { FRAME_ASPECT } from '@core/reel/geometry'
+
+import { Announcer } from './announcer'
+import { CameraFailure } from './camera-failure'
+import { Dock } from './dock'
+import { SelfTimer } from './self-timer'
+import { Shaded } from './shaded'
+import { Stage } from './stage'
+import { Teleprompter } from './teleprompter'
+import { TopBar } from './top-bar'
+import { useLensChoice } from './use-lens-choice'
+
+function frameIn ({ width, height }) {
+  const fitted = Math.min(width, height * FRAME_ASPECT)
+  return { width: fitted, height: fitted / FRAME_ASPECT }
+}
+
+/** The reel's frame at the top, near the lens, and the controls over it. A tall phone has the dock below it. */
+export function CameraPage () {
+  const { top, bottom } = useSafeAreaInsets()
+  const [room, setRoom] = useState({ width: 0, height: 0 })
+  const isShown = useSelector(getScreen) === 'Camera'
+  const error = useSelector(getCameraError)
+  const lensChoice = useLensChoice()
+  const frame = frameIn(room)
+
+  return (
+    <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)} style={[styles.page, { marginTop: top, marginBottom: bottom }]}>
+      <Stage frame={frame} lensChoice={lensChoice} />
+      <View style={styles.controls}>
+        <Shaded edge='top'>
+          <TopBar />
+          {!error && <Teleprompter width={room.width} />}
+        </Shaded>
+        <View style={styles.middle}>{error ? <CameraFailure error={error} /> : <SelfTimer />}</View>
+        <Dock lensChoice={lensChoice} />
+      </View>
+      <Announcer />
+      {isShown && <StayAwake />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center' },
+  controls: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  middle: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' }
+})

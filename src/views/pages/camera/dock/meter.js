@@ -1,0 +1,56 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { Control } from '@components/control'
+import { Icon } from '@components/icon'
+import { Label } from '@components/label'
+import { SILENCE_DBFS, getInputId, getInputs, getLevel } from '@core/microphone'
+import { getIsTakeRunning } from '@core/takes'
+import { TARGET, dark, radius, space } from '@styles'
+
+import { INPUT_KINDS, MicrophoneSheet } from './microphone-sheet'
+
+const BAR = 52
+
+const getInput = state => getInputs(state).find(({ id }) => id === getInputId(state))
+
+function colourAt (dbfs) {
+  if (dbfs > -3) return dark.accent
+  return dbfs > -10 ? dark.warning : dark.good
+}
+
+function Level () {
+  const dbfs = useSelector(state => Math.round(getLevel(state)))
+  const text = `${dbfs} dBFS`
+  return (
+    <View role='meter' aria-label='Audio level' aria-valuemin={SILENCE_DBFS} aria-valuemax={0} aria-valuenow={dbfs} aria-valuetext={text} style={styles.level}>
+      <View style={styles.track}><View style={[styles.bar, { width: BAR * (1 - dbfs / SILENCE_DBFS), backgroundColor: colourAt(dbfs) }]} /></View>
+      <Label kind='time' numberOfLines={1} allowFontScaling={false} style={styles.reading}>{text}</Label>
+    </View>
+  )
+}
+
+/** The level of the open microphone. A tap offers the others. */
+export function Meter () {
+  const input = useSelector(getInput)
+  const isTakeRunning = useSelector(getIsTakeRunning)
+  const [isPicking, setPicking] = useState(false)
+  return (
+    <View style={styles.meter}>
+      <Icon name={INPUT_KINDS[input?.kind]?.icon ?? 'mic'} size={18} />
+      <Level />
+      {!isTakeRunning && <Control label={input ? `Microphone: ${input.name}` : 'Microphone'} onPress={() => setPicking(true)} style={styles.button} />}
+      {isPicking && !isTakeRunning && <MicrophoneSheet onClose={() => setPicking(false)} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  meter: { height: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.s, paddingRight: space.m, borderRadius: radius.pill, backgroundColor: dark.scrim },
+  button: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: radius.pill, borderColor: dark.glass },
+  level: { gap: space.xs, paddingTop: space.xs },
+  track: { width: BAR, height: 5, overflow: 'hidden', borderRadius: radius.pill, backgroundColor: dark.glass },
+  bar: { flex: 1 },
+  reading: { fontSize: 10 }
+})

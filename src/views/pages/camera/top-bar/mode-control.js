@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native'
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { Control } from '@components/control'
+import { Label } from '@components/label'
+import { MODES, cameraActions, getLiveMode, getModeOptions, getWantedMode } from '@core/camera'
+import { TARGET, dark, radius, space } from '@styles'
+
+const SEGMENT = 72
+const SLIDE_MS = 140
+
+/** The marker goes to the wanted mode at once. The checked radio is the one that is live. */
+export function ModeControl () {
+  const dispatch = useDispatch()
+  const options = useSelector(getModeOptions)
+  const wanted = useSelector(getWantedMode)
+  const live = useSelector(getLiveMode)
+  const place = MODES.indexOf(wanted)
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(place * SEGMENT, { duration: SLIDE_MS }) }] }))
+  const isLocked = Boolean(options[place].reason)
+
+  return (
+    <View role='radiogroup' aria-label='Camera mode' aria-busy={wanted !== live} style={styles.group}>
+      <View style={styles.track} />
+      <Animated.View style={[styles.marker, isLocked && styles.lockedMarker, slide]} />
+      {options.map(({ mode, label, reason }) => (
+        <Control key={mode} role='radio' label={label} aria-checked={mode === live} reason={reason} onPress={() => dispatch(cameraActions.chooseMode(mode))} style={styles.segment}>
+          <Label kind='control' colour={mode === wanted && !isLocked ? 'onSelected' : 'text'} maxFontSizeMultiplier={1.2}>{label}</Label>
+        </Control>
+      ))}
+    </View>
+  )
+}
+
+const pill = { position: 'absolute', top: space.xs, bottom: space.xs, borderRadius: radius.pill }
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row' },
+  track: { ...pill, left: 0, right: 0, backgroundColor: dark.glass },
+  marker: { ...pill, width: SEGMENT, backgroundColor: dark.selected },
+  lockedMarker: { backgroundColor: dark.glass },
+  segment: { width: SEGMENT, height: TARGET, alignItems: 'center', justifyContent: 'center' }
+})
