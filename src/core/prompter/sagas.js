@@ -6,6 +6,7 @@ import { getScreen, navigationActions } from '@core/navigation'
 import { clamp } from '@core/reel/numbers'
 import { settingsActions } from '@core/settings'
 import { takeActions } from '@core/takes/actions'
+import { getIsTakeRunning } from '@core/takes/phase'
 
 import { prompterActions } from './actions'
 import { placeAfterTake, placeOfLine } from './progress'
@@ -62,7 +63,7 @@ function * followDeletions () {
   while (true) {
     const { type, payload } = yield take([takeActions.TAKE_DELETED, takeActions.TAKE_RESTORED])
     const { id, shot, mode } = payload.take
-    if (!shot) continue
+    if (!shot || (yield select(getIsTakeRunning))) continue
     if (type === takeActions.TAKE_RESTORED) {
       yield call(goTo, placesLeft.get(id))
       continue

@@ -43,7 +43,7 @@ function onCamera (text) {
 
   function deleteLast () {
     const parts = partsOf(getState().project, read(getTakes).last())
-    dispatch(takeActions.deleted(parts.take))
+    dispatch(takeActions.deleted(parts))
     return () => dispatch(takeActions.restored(parts))
   }
 

@@ -8,11 +8,12 @@ import { getTakePhase, takeActions } from '@core/takes'
 
 import { dragged, gripAt, paneAt, resized, swipeStep } from './touches'
 
-// Every move goes through the store, because a take records it there.
-const ON_JS = { disableReanimated: true }
 const SLOP = 10
 
-/** All of the stage's gestures as one, so that a second finger may land outside the inset that it pinches. */
+/**
+ * All of the stage's gestures as one, so that a second finger may land outside the inset that it pinches.
+ * They run in JavaScript: every move goes through the store, where a take records it.
+ */
 export function useStageGesture (frame, lensChoice) {
   const { dispatch, getState } = useStore()
   const drag = useRef(null)
@@ -44,7 +45,7 @@ export function useStageGesture (frame, lensChoice) {
   }
 
   const panning = usePanGesture({
-    ...ON_JS,
+    disableReanimated: true,
     minDistance: SLOP,
     maxPointers: 1,
     onBegin ({ x, y }) {
@@ -58,7 +59,7 @@ export function useStageGesture (frame, lensChoice) {
   })
 
   const pinching = usePinchGesture({
-    ...ON_JS,
+    disableReanimated: true,
     onActivate ({ focalX, focalY }) {
       const { layout, panes } = scene()
       const { lens, isInset } = paneAt(panes, frame, { x: focalX, y: focalY })
@@ -72,8 +73,8 @@ export function useStageGesture (frame, lensChoice) {
     }
   })
 
-  const holding = useLongPressGesture({ ...ON_JS, maxDistance: SLOP, onActivate: point => focusAt(point, true) })
-  const tapping = useTapGesture({ ...ON_JS, maxDistance: SLOP, onActivate: point => focusAt(point, false) })
+  const holding = useLongPressGesture({ disableReanimated: true, maxDistance: SLOP, onActivate: point => focusAt(point, true) })
+  const tapping = useTapGesture({ disableReanimated: true, maxDistance: SLOP, onActivate: point => focusAt(point, false) })
 
   return useCompetingGestures(useSimultaneousGestures(panning, pinching), holding, tapping)
 }
