@@ -1,5 +1,6 @@
 import { createChannel } from '@core/reel/channel'
 
+import { held } from './errors'
 import * as jobs from './jobs'
 import { createPlayer } from './player/player'
 
@@ -33,7 +34,7 @@ function runJob (job, host, args, { progress, signal }) {
  * A host that lets the engine start workers gives the bundle's address as `engineUrl`.
  */
 export function createEngine ({ host, post, canvas }) {
-  const player = canvas && createPlayer(host, canvas, report => channel.call('report', report).catch(() => {}))
+  const player = canvas && createPlayer(host, canvas, report => held(channel.call('report', report)))
   const channel = createChannel(post, player?.commands ?? Object.fromEntries(Object.entries(jobs).map(
     ([name, job]) => [name, (args, context) => runJob(job, host, args, context)]
   )))

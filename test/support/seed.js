@@ -57,15 +57,16 @@ function buildProject ({ takes = [], script, look, change = project => project, 
 }
 
 /** Stores what buildProject makes, before the app is opened. Returns the Project. */
-async function seedProject (app, description) {
-  const { project, media } = buildProject(description)
+async function storeProject (app, { project, media }) {
   for (const [stored, file] of Object.entries(media)) await app.writeFile(stored, readFileSync(file))
   for (const part of ['script', 'look']) await app.writeRecord(`${part}/${project.id}`, encode(project[part]))
   await app.writeFile(projectFile(project.id, 'project.1.json'), encode(toDocument(project, project.createdAt)))
   return project
 }
 
+const seedProject = (app, description) => storeProject(app, buildProject(description))
+
 /** Stores settings, such as `{ palmEnabled: false }`, before the app is opened. */
 const seedSettings = (app, settings) => app.writeRecord('settings', encode(settings))
 
-module.exports = { buildProject, evenLine, seedProject, seedSettings }
+module.exports = { buildProject, evenLine, seedProject, seedSettings, storeProject }

@@ -18,9 +18,10 @@ export function previewReducer (state = Preview(), { type, payload }) {
       return asked(state, { playheadMs: Math.max(0, payload.timeMs) })
     case previewActions.OPENED:
       return asked(state, {})
-    case previewActions.REPORTED:
-      if (payload.turn !== state.turn) return state
-      return state.merge({ playheadMs: payload.timeMs ?? state.playheadMs, isPlaying: state.isPlaying && !payload.stopped, error: payload.error ?? state.error })
+    case previewActions.REPORTED: {
+      const { turn, timeMs = state.playheadMs, stopped, error = state.error } = payload
+      return turn === state.turn ? state.merge({ playheadMs: timeMs, isPlaying: state.isPlaying && !stopped, error }) : state
+    }
     case previewActions.FAILED:
       return state.merge({ isPlaying: false, error: payload.message })
     default:

@@ -36,14 +36,13 @@ function * play (action) {
 /** Sends the plan whenever it changes, one at a time: edits made meanwhile go as one. */
 function * followPlan () {
   const changes = yield actionChannel('*', buffers.sliding(1))
-  let sent = null
-  yield takeEvery(previewActions.OPENED, () => { sent = null })
+  let sent = {}
   while (true) {
     yield take(changes)
-    if (!previewService.isAttached()) continue
-    const plan = yield select(getPlan)
-    if (plan === sent) continue
-    sent = plan
+    const link = previewService.getLink()
+    const plan = link && (yield select(getPlan))
+    if (!link || (link === sent.link && plan === sent.plan)) continue
+    sent = { link, plan }
     yield call(send, 'show', plan)
   }
 }

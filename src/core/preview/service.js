@@ -11,7 +11,7 @@ export const previewService = {
     if (link === old) link = null
   },
 
-  isAttached: () => link !== null,
+  getLink: () => link,
 
   /** Does nothing when no page shows a preview, or when its page goes away before the answer. */
   async send (command, args) {

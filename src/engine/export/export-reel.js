@@ -1,5 +1,6 @@
 import { countFrames, EXPORT_SIZES, frameStartMs } from '@core/reel/output'
 
+import { held } from '../errors'
 import { createFootage } from '../media'
 import { readScenes } from '../picture/scenes'
 import { drawStill, requireFootage } from '../picture/still'
@@ -10,12 +11,6 @@ import { createReelFile } from './reel-file'
 
 const COVER_WIDTH = 720
 const SOUND_WINDOW_SECONDS = 2
-
-/** For a promise that is awaited later, or never if something else fails first. */
-function held (promise) {
-  promise.catch(() => {})
-  return promise
-}
 
 const aborting = signal => held(new Promise((resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason))))
 

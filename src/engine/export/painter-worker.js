@@ -1,5 +1,6 @@
 import { createChannel } from '@core/reel/channel'
 
+import { closeScene } from '../picture/scenes'
 import { createPainter } from './painters'
 
 const HOST_CALLS = ['asset', 'exists', 'read', 'size']
@@ -13,7 +14,7 @@ export function servePainter () {
     async prepare ({ plan, size }) {
       paint = await createPainter(host, plan, size)
     },
-    paint: scene => paint(scene)
+    paint: scene => paint(scene).finally(() => closeScene(scene))
   })
   self.onmessage = ({ data }) => channel.receive(data)
 }

@@ -1,6 +1,7 @@
-// A painter turns a scene into a finished VideoFrame, and closes the scene.
+// A painter turns a scene into a finished VideoFrame.
 import { createChannel } from '@core/reel/channel'
 
+import { held } from '../errors'
 import { createArtist, createSurface } from '../picture/artist'
 import { closeScene, imagesOf } from '../picture/scenes'
 
@@ -12,7 +13,7 @@ export async function createPainter (host, plan, size) {
   let last = Promise.resolve()
 
   async function paint (scene) {
-    await artist.drawFrame(ctx, scene).finally(() => closeScene(scene))
+    await artist.drawFrame(ctx, scene)
     return new VideoFrame(ctx.canvas, { timestamp: 0, alpha: 'discard' })
   }
 
@@ -41,22 +42,20 @@ function startWorker (host) {
 }
 
 /**
- * `{ paint, capacity, stop }`, where `capacity` scenes may be in hand at once.
+ * `{ paint, capacity, stop }`, where `paint` closes its scene, and `capacity` scenes may be in hand at once.
  * A desktop's software codecs leave drawing as the slowest step, so there it is shared among workers.
  * A phone draws on its GPU and has no memory to spare, so its host offers none.
  */
 export function hirePainters (host, plan, size) {
   const count = host.engineUrl ? Math.min(MOST_WORKERS, navigator.hardwareConcurrency - 1) : 0
-  if (count < 2) {
-    const painter = createPainter(host, plan, size)
-    return { paint: async scene => (await painter)(scene), capacity: 1, stop () {} }
-  }
+  const workers = Array.from({ length: count < 2 ? 0 : count }, () => startWorker(host))
+  const hiring = held(Promise.all(workers.length > 0
+    ? workers.map(worker => worker.call('prepare', { plan, size }).then(() => scene => worker.call('paint', scene)))
+    : [createPainter(host, plan, size)]))
 
-  const workers = Array.from({ length: count }, () => startWorker(host))
-  const ready = Promise.all(workers.map(worker => worker.call('prepare', { plan, size })))
   return {
-    paint: scene => ready.then(() => workers[scene.frame % count].call('paint', scene)),
-    capacity: 2 * count,
+    paint: scene => hiring.then(painters => painters[scene.frame % painters.length](scene)).finally(() => closeScene(scene)),
+    capacity: Math.max(1, 2 * workers.length),
     stop: () => workers.forEach(worker => worker.stop())
   }
 }

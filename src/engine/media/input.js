@@ -1,6 +1,6 @@
 import { CustomSource, Input, MATROSKA, MP4, QTFF, WAVE, WEBM } from 'mediabunny'
 
-import { explainAs } from '../errors'
+import { explainAs, held } from '../errors'
 import { rememberRecent } from './recent'
 
 const MEGABYTE = 1 << 20
@@ -17,8 +17,7 @@ function readInBlocks (host, path, size, blockBytes) {
     const bytes = new Uint8Array(end - start)
     for (let index = Math.floor(start / blockBytes); index * blockBytes < end; index++) {
       const reading = blockAt(index)
-      // If the next block is ever needed, its failure is met then.
-      if (index - 1 === lastIndex && (index + 1) * blockBytes < size) blockAt(index + 1).catch(() => {})
+      if (index - 1 === lastIndex && (index + 1) * blockBytes < size) held(blockAt(index + 1))
       lastIndex = index
       const offset = index * blockBytes - start
       bytes.set((await reading).subarray(Math.max(0, -offset), bytes.length - offset), Math.max(0, offset))

@@ -3,6 +3,7 @@
 import { groupBy } from '@core/reel/numbers'
 import { countFrames } from '@core/reel/output'
 
+import { held } from '../errors'
 import { planRuns } from './shots'
 
 // How long before a seam the next take's decoders start.
@@ -21,12 +22,8 @@ function toPicture (sample) {
 }
 
 function startRun (footage, shots) {
-  const readers = new Map([...groupBy(shots.flatMap(shot => shot.panes), pane => pane.path)].map(([path, panes]) => {
-    const reader = footage(path).then(video => video.framesAt(panes.map(pane => pane.fileMs)))
-    // A failure to open is met when the first frame is read.
-    reader.catch(() => {})
-    return [path, reader]
-  }))
+  const readers = new Map([...groupBy(shots.flatMap(shot => shot.panes), pane => pane.path)].map(([path, panes]) =>
+    [path, held(footage(path).then(video => video.framesAt(panes.map(pane => pane.fileMs))))]))
 
   async function read (shot) {
     const scene = { ...shot, panes: [] }

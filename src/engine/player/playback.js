@@ -1,9 +1,14 @@
 import { createPictureQueue } from './picture-queue'
-import { cueSilence } from './speaker'
 
 const REPORT_EVERY_MS = 100
 
 const nextPaint = () => new Promise(resolve => requestAnimationFrame(resolve))
+
+/** Under a voiceover the microphone has the audio session, and is already recording, so this clock runs from the start. */
+function startSilence (fromMs) {
+  const startedAt = performance.now()
+  return { nowMs: () => fromMs + performance.now() - startedAt, async play () {} }
+}
 
 /**
  * Plays a plan once, from `fromMs`. `finished` resolves at the reel's end or after `stop()`, and rejects if
@@ -12,7 +17,7 @@ const nextPaint = () => new Promise(resolve => requestAnimationFrame(resolve))
 export function startPlayback ({ footage, speaker, screen, plan, fromMs, muted, onTime }) {
   const stopper = new AbortController()
   const { signal } = stopper
-  let clock = null
+  let clock = muted ? startSilence(fromMs) : null
   const nowMs = () => Math.min(plan.durationMs, clock?.nowMs() ?? fromMs)
 
   async function follow (pictures) {
@@ -27,7 +32,7 @@ export function startPlayback ({ footage, speaker, screen, plan, fromMs, muted, 
   async function play () {
     await screen.whenReady()
     const pictures = createPictureQueue({ footage, plan, size: screen.getSize(), fromMs, nowMs, getArtist: screen.getArtist, signal })
-    const [sound] = await Promise.all([muted ? cueSilence(fromMs) : speaker.cue(plan, fromMs, signal), pictures.ready])
+    const [sound] = await Promise.all([clock ?? speaker.cue(plan, fromMs, signal), pictures.ready])
     if (signal.aborted) return
     const sounding = sound.play()
     clock = sound

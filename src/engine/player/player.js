@@ -1,3 +1,4 @@
+import { held, isExpected } from '../errors'
 import { createFootage } from '../media'
 import { startPlayback } from './playback'
 import { createScreen } from './screen'
@@ -30,8 +31,8 @@ export function createPlayer (host, canvas, report) {
   const nowMs = () => playback?.nowMs() ?? cued.atMs
 
   function fail (error) {
-    if (typeof error.code !== 'string') console.error(error)
-    tell({ stopped: true, error: typeof error.code === 'string' ? error.message : 'The preview could not be shown.' })
+    if (!isExpected(error)) console.error(error)
+    tell({ stopped: true, error: isExpected(error) ? error.message : 'The preview could not be shown.' })
   }
 
   const draw = () => screen.show(shown, cued.playing ? null : cued.atMs).catch(fail)
@@ -50,6 +51,7 @@ export function createPlayer (host, canvas, report) {
     playback?.stop()
     playback = null
     if (!plan) return
+    if (cued.playing && plan.clips.length === 0) return halt({ stopped: true })
     const drawing = draw()
     if (cued.playing) play()
     return drawing
@@ -67,6 +69,8 @@ export function createPlayer (host, canvas, report) {
     show (next) {
       const carriesOn = playback && footingOf(next) === footingOf(plan)
       shown = plan = next
+      // The edit may have taken out what could not be shown.
+      tell({ error: null })
       return carriesOn ? draw() : cue({})
     },
 
@@ -93,7 +97,7 @@ export function createPlayer (host, canvas, report) {
     resizing.disconnect()
     playback?.stop()
     playback = null
-    screen.show(null, null).catch(() => {})
+    held(screen.show(null, null))
     speaker.release()
   }
 

@@ -6,18 +6,7 @@ const AHEAD_MS = 1500
 // Time for the audio thread to pick up the first window.
 const LEAD_SECONDS = 0.04
 
-export const wait = milliseconds => new Promise(resolve => setTimeout(resolve, milliseconds))
-
-/** Stands in for the speaker under a voiceover, when the microphone must have the phone's audio session to itself. */
-export function cueSilence (fromMs) {
-  let startedAt
-  return {
-    async play () {
-      startedAt = performance.now()
-    },
-    nowMs: () => fromMs + performance.now() - startedAt
-  }
-}
+const wait = milliseconds => new Promise(resolve => setTimeout(resolve, milliseconds))
 
 export function createSpeaker (host, onInterrupted) {
   let context = null
