@@ -32,14 +32,14 @@ function describeEngine (test) {
     expect(await facts(turned.front)).toEqual({ durationMs: 1000, width: 360, height: 640, fps: 30, hdr: false, hasSound: true })
     expect(await facts(sixty.back)).toMatchObject({ width: 720, height: 1280, fps: 60 })
     expect(await facts(uneven.back)).toMatchObject({ fps: 30, hasSound: false })
-    expect(await engine.run('canDecode', { path: 'take' })).toBe(true)
+    expect(await engine.run('canDecode', { codec: 'avc1.42001f' })).toBe(true)
 
     // A phone that is killed in mid-take leaves the footage without its index.
     for (const damaged of [readFileSync(turned.front).subarray(0, 3000), 'not a video', '']) {
       writeFileSync(storage.file('take'), damaged)
       await expect(engine.run('probe', { path: 'take' })).rejects.toMatchObject({ code: 'undecodable', message: expect.stringContaining('can’t be played') })
     }
-    expect(await engine.run('canDecode', { path: 'take' })).toBe(false)
+    expect(await engine.run('canDecode', { codec: 'apch' })).toBe(false)
     await expect(engine.run('probe', { path: 'gone' })).rejects.toMatchObject({ code: 'missing' })
   })
 

@@ -1,3 +1,4 @@
+/* global VideoDecoder */
 import { openVideo } from './video'
 
 // Cameras drop frames in poor light, so a take's rate is whichever of the two is nearer.
@@ -21,7 +22,5 @@ export async function probe (host, { path }) {
   }
 }
 
-export const canDecode = (host, args) => probe(host, args).then(() => true, error => {
-  if (error.code !== 'undecodable') throw error
-  return false
-})
+/** Whether takes in this codec would play here. The camera asks before it offers a quality that needs HEVC. */
+export const canDecode = async (host, { codec }) => (await VideoDecoder.isConfigSupported({ codec })).supported

@@ -61,6 +61,7 @@ export async function openLens (lens, camera, asked, { signal, onLost }) {
   try {
     const { width, height } = await screen.show(track, signal)
     track.onended = async () => {
+      track.onended = null
       const error = await whyEnded('videoinput', camera.deviceId)
       if (!isClosed) onLost(error)
     }
