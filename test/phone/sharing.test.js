@@ -4,6 +4,7 @@ import { Linking, Platform } from 'react-native'
 import { exportActions, getExport } from '@core/exports'
 import { exportService } from '@core/exports/service'
 import { files } from '@core/files'
+import { getLaunchPhase } from '@core/lifecycle'
 import { createAppStore } from '@core/store'
 
 import { until } from '../support/editing'
@@ -32,8 +33,9 @@ beforeEach(async () => {
   disk.erase()
   onAndroid(34)
   Linking.canOpenURL.mockImplementation(async url => url.startsWith('instagram:') && sharing.hasInstagram)
-  await files.writeBytes(reel.path, bytes)
   store = createAppStore()
+  await until(() => getLaunchPhase(store.getState()) === 'started')
+  await files.writeBytes(reel.path, bytes)
   store.dispatch(exportActions.finished(reel))
 })
 

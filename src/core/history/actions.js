@@ -8,8 +8,8 @@ export const historyActions = {
   loaded: (projectId, stack, cursor) => ({ type: historyActions.HISTORY_LOADED, payload: { projectId, stack, cursor } })
 }
 
-/** An action's `meta` that makes it an undo step. */
+/** An action's `meta` that makes it an undo step. A drag sends one such action, when it ends. */
 export const STEP = { undoable: true }
 
-/** The `meta` of a gesture's moves, which become one step with the STEP of the same type that ends them. */
-export const ONGOING_STEP = { undoable: true, ongoing: true }
+/** Whether an action makes, undoes or redoes a step. */
+export const isEdit = ({ type, meta }) => Boolean(meta?.undoable) || type === historyActions.UNDONE || type === historyActions.REDONE

@@ -6,7 +6,7 @@ import { timelineActions } from '@core/timeline'
 
 import { makeLine, makeProject, makeTake, openProject, until, wholeClip } from '../../../test/support/editing'
 import { rows } from '../../../test/support/phone/async-storage'
-import { ONGOING_STEP, getCanRedo, getCanUndo, historyActions } from '.'
+import { getCanRedo, getCanUndo, historyActions } from '.'
 import { getHistory } from './selectors'
 import { historyService } from './service'
 
@@ -42,17 +42,6 @@ test('an edit after an undo drops the redo, but one that changes nothing is no s
   expect([reel.select(getCanUndo), reel.select(getCanRedo)]).toEqual([true, false])
 })
 
-test('the moves of one gesture are one step', () => {
-  const reel = openProject(twoTakes())
-  const drag = (...values) => [...values.map(value => ({ ...setVolume('a-clip', value), meta: ONGOING_STEP })), setVolume('a-clip', values.pop())]
-  reel.run(...drag(110, 120, 130), ...drag(140, 150))
-  const volumes = [undo, undo, redo, redo].map(step => {
-    reel.run(step())
-    return reel.project().clips.first().volumePct
-  })
-  expect(volumes).toEqual([130, 100, 130, 150])
-})
-
 test('undo and redo keep a take that was recorded later', () => {
   const reel = openProject(twoTakes())
   const later = makeTake('c', 1000)
@@ -64,7 +53,7 @@ test('undo and redo keep a take that was recorded later', () => {
 
 test('undo does not revive a deleted take, and passes over the edits that were made to it', () => {
   const reel = openProject(twoTakes())
-  reel.run(trim('a-clip', 'outMs', 2000), split(3000), remove('b-clip'), takeActions.deleted(reel.project().takes.last()), undo())
+  reel.run(trim('a-clip', 'outMs', 2000), split(3000), remove('b-clip'), takeActions.deleted({ take: reel.project().takes.last() }), undo())
   expect(reel.cuts()).toEqual([['a', 0, 4000]])
   reel.run(redo(), redo(), redo())
   expect(reel.cuts()).toEqual([['a', 0, 2000]])

@@ -1,4 +1,4 @@
-export { ONGOING_STEP, STEP, historyActions } from './actions'
+export { STEP, historyActions, isEdit } from './actions'
 export { historyReducer, trackHistory } from './reducer'
 export { historySagas } from './sagas'
 export { getCanRedo, getCanUndo, getUndoableIds } from './selectors'

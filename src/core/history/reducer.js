@@ -7,8 +7,8 @@ import { applyPatch, isEmptyPatch, makePatch } from './patch'
 
 const MOST_STEPS = 50
 
-/** A step is `{ undo, redo }`, two patches. Those before `cursor` are done. `gesture` is the action type that may still add to the last. */
-const EditHistory = Record({ projectId: null, stack: List(), cursor: 0, gesture: null, isLoaded: false }, 'EditHistory')
+/** A step is `{ undo, redo }`, two patches. Those before `cursor` are done. */
+const EditHistory = Record({ projectId: null, stack: List(), cursor: 0, isLoaded: false }, 'EditHistory')
 
 function withSteps (history, steps) {
   const stack = steps.takeLast(MOST_STEPS)
@@ -33,16 +33,9 @@ export function historyReducer (history = EditHistory(), { type, payload }) {
   }
 }
 
-function record (history, before, after, { type, meta }) {
-  const gesture = meta.ongoing ? type : null
+function record (history, before, after) {
   const redo = makePatch(before, after)
-  if (isEmptyPatch(redo)) return gesture ? history : history.set('gesture', null)
-  const undo = makePatch(after, before)
-  const done = history.stack.take(history.cursor)
-  const steps = history.gesture === type
-    ? done.update(-1, last => ({ undo: { ...undo, ...last.undo }, redo: { ...last.redo, ...redo } }))
-    : done.push({ undo, redo })
-  return withSteps(history, steps).set('gesture', gesture)
+  return isEmptyPatch(redo) ? history : withSteps(history, history.stack.take(history.cursor).push({ undo: makePatch(after, before), redo }))
 }
 
 /** Takes one step back (-1) or forward (1), passing over steps that touched only a take since deleted. */
@@ -58,7 +51,7 @@ function travel (state, direction) {
       break
     }
   }
-  return { ...state, project, history: state.history.merge({ cursor, gesture: null }) }
+  return { ...state, project, history: state.history.set('cursor', cursor) }
 }
 
 /** Wraps the root reducer, because a step needs the project from both before and after an action. */
@@ -67,5 +60,5 @@ export const trackHistory = reducer => (state, action) => {
   if (!next.project) return next
   if (action.type === historyActions.UNDONE) return travel(next, -1)
   if (action.type === historyActions.REDONE) return travel(next, 1)
-  return action.meta?.undoable ? { ...next, history: record(next.history, state.project, next.project, action) } : next
+  return action.meta?.undoable ? { ...next, history: record(next.history, state.project, next.project) } : next
 }

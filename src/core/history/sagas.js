@@ -3,13 +3,9 @@ import { call, fork, put, select, takeEvery } from 'redux-saga/effects'
 import { noticeActions } from '@core/notices'
 import { projectActions } from '@core/projects'
 
-import { historyActions } from './actions'
+import { historyActions, isEdit } from './actions'
 import { getHistory } from './selectors'
 import { historyService } from './service'
-
-const CHANGES = [historyActions.UNDONE, historyActions.REDONE, historyActions.HISTORY_LOADED]
-
-const endsStep = ({ type, meta }) => CHANGES.includes(type) || Boolean(meta?.undoable && !meta.ongoing)
 
 function * loadHistory ({ payload: { project } }) {
   const { stack, cursor } = yield call(historyService.load, project.id)
@@ -28,7 +24,7 @@ function * saveHistory () {
 
 function * watchHistory () {
   yield takeEvery(projectActions.PROJECT_OPENED, loadHistory)
-  yield takeEvery(endsStep, saveHistory)
+  yield takeEvery([isEdit, historyActions.HISTORY_LOADED], saveHistory)
   yield takeEvery(projectActions.PROJECT_DELETED, ({ payload }) => historyService.remove(payload.id))
 }
 

@@ -1,7 +1,7 @@
 import { call, fork, put, select, takeEvery, takeLatest } from 'redux-saga/effects'
 
 import { runJob } from '@core/engine'
-import { historyActions } from '@core/history'
+import { isEdit } from '@core/history'
 import { getPlayheadMs, previewActions } from '@core/preview'
 import { getPlan, getTimeline } from '@core/projects'
 
@@ -18,8 +18,6 @@ function * findPauses ({ type, payload }) {
     yield put(timelineActions.pausesFailed(`The pauses could not be found. ${error.message}`))
   }
 }
-
-const isEdit = ({ type, meta }) => Boolean(meta?.undoable) || type === historyActions.UNDONE || type === historyActions.REDONE
 
 function * keepPlayheadInReel () {
   const { durationMs } = yield select(getTimeline)

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { Button } from '@components/button'
-import { EmptyState } from '@components/empty-state'
 import { IconButton } from '@components/icon-button'
 import { ReelPreview } from '@components/reel-preview'
 import { Timeline } from '@components/timeline'
@@ -14,6 +13,7 @@ import { PageFrame } from '@layouts/page-frame'
 import { space } from '@styles'
 
 import { Dock } from './dock'
+import { NoClips } from './no-clips'
 import { OverlayHandles } from './overlay-handles'
 import { Transport } from './transport'
 
@@ -58,13 +58,7 @@ export function EditorPage () {
 
   return (
     <PageFrame title={title || 'Untitled reel'} actions={actions}>
-      {isEmpty
-        ? (
-          <EmptyState icon='movie' title='Nothing to edit yet' message='Record a take, and it appears here ready to cut and caption.'>
-            <Button label='Open the camera' icon='videocam' kind='primary' onPress={go('Camera')} />
-          </EmptyState>
-          )
-        : <Workspace isRecording={isRecording} />}
+      {isEmpty ? <NoClips onRecord={go('Camera')} /> : <Workspace isRecording={isRecording} />}
     </PageFrame>
   )
 }
