@@ -1,4 +1,4 @@
-const UNCOMPILED = '(jest-)?react-native|@react-native|@react-navigation|@dr.pogodin|@sayem314|uuid|standard-navigation'
+const UNCOMPILED = 'react-redux|(jest-)?react-native|@react-native|@react-navigation|@dr.pogodin|@sayem314|uuid|standard-navigation'
 
 const phone = (platform, testMatch) => ({
   displayName: platform,
