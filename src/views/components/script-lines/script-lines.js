@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
 import { STRIP } from '@core/prompter'
@@ -7,6 +7,19 @@ import { dark } from '@styles'
 import { useScrolling } from './use-scrolling'
 
 const SPARE_LINES = 3
+
+/** Fades as it crosses either edge of the rows. */
+function Line ({ text, index, exact, rows, fontSize, lineHeight }) {
+  const fade = useAnimatedStyle(() => {
+    const row = index - exact.value
+    return { opacity: Math.max(0, Math.min(1, row + 1, rows - row)) }
+  })
+  return (
+    <Animated.Text numberOfLines={1} allowFontScaling={false} style={[styles.line, { top: index * lineHeight, lineHeight, fontSize }, fade]}>
+      {`${text} `}
+    </Animated.Text>
+  )
+}
 
 /**
  * The rows of a teleprompter `width` wide. It scrolls from `rollingSince`, a `Date.now()`, and rests while that is null.
@@ -24,9 +37,7 @@ export function ScriptLines ({ scroll, fontSize, width, rollingSince }) {
     <View testID='script-lines' style={[styles.window, { height: Math.min(rows, lines.length) * lineHeight }]}>
       <Animated.View style={[{ height: lines.length * lineHeight }, rise]}>
         {width > 0 && lines.slice(first, whole + rows + SPARE_LINES).map(({ at, text, shrink }, index) => (
-          <Text key={at} numberOfLines={1} allowFontScaling={false} style={[styles.line, { top: (first + index) * lineHeight, lineHeight, fontSize: size * shrink }]}>
-            {`${text} `}
-          </Text>
+          <Line key={at} index={first + index} fontSize={size * shrink} {...{ text, exact, rows, lineHeight }} />
         ))}
       </Animated.View>
     </View>
@@ -36,5 +47,5 @@ export function ScriptLines ({ scroll, fontSize, width, rollingSince }) {
 const styles = StyleSheet.create({
   window: { pointerEvents: 'none', overflow: 'hidden' },
   // Wider than the strip, so that a line a little longer than reckoned is never cut short.
-  line: { position: 'absolute', left: '-25%', right: '-25%', textAlign: 'center', fontWeight: '700', color: dark.text }
+  line: { position: 'absolute', left: '-25%', width: '150%', maxWidth: '150%', textAlign: 'center', fontWeight: '700', color: dark.text }
 })

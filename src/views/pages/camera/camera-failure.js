@@ -5,6 +5,8 @@ import { Button } from '@components/button'
 import { EmptyState } from '@components/empty-state'
 import { cameraActions } from '@core/camera'
 
+import { SamplesButton } from './samples-button'
+
 const WHY_PERMISSIONS = 'A reel needs both the camera and the microphone. What you record stays on this device.'
 
 export function CameraFailure ({ error }) {
@@ -19,6 +21,7 @@ export function CameraFailure ({ error }) {
       >
         {isDenied && <Button kind='primary' label='Open Settings' onPress={() => dispatch(cameraActions.openSettings())} />}
         <Button kind={isDenied ? 'outline' : 'primary'} label='Retry' onPress={() => dispatch(cameraActions.retry())} />
+        <SamplesButton />
       </EmptyState>
     </ScrollView>
   )

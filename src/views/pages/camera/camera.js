@@ -4,17 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
 import { StayAwake } from '@components/stay-awake'
-import { getCameraError } from '@core/camera'
+import { getCameraError, getLiveMode } from '@core/camera'
 import { getScreen } from '@core/navigation'
 import { FRAME_ASPECT } from '@core/reel/geometry'
 
 import { Announcer } from './announcer'
 import { CameraFailure } from './camera-failure'
-import { Dock } from './dock'
+import { Badges, Dock, Instruments } from './dock'
 import { SelfTimer } from './self-timer'
 import { Shaded } from './shaded'
 import { Stage } from './stage'
-import { Teleprompter } from './teleprompter'
+import { AddScript, Teleprompter } from './teleprompter'
 import { TopBar } from './top-bar'
 import { useLensChoice } from './use-lens-choice'
 
@@ -23,12 +23,25 @@ function frameIn ({ width, height }) {
   return { width: fitted, height: fitted / FRAME_ASPECT }
 }
 
+function Middle ({ lensChoice }) {
+  const error = useSelector(getCameraError)
+  const isLive = useSelector(getLiveMode) !== null
+  if (error) return <CameraFailure error={error} />
+  return (
+    <>
+      <AddScript />
+      <Badges />
+      {isLive && <Instruments lensChoice={lensChoice} />}
+    </>
+  )
+}
+
 /** The reel's frame at the top, near the lens, and the controls over it. A tall phone has the dock below it. */
 export function CameraPage () {
   const { top, bottom } = useSafeAreaInsets()
   const [room, setRoom] = useState({ width: 0, height: 0 })
   const isShown = useSelector(getScreen) === 'Camera'
-  const error = useSelector(getCameraError)
+  const hasFailed = useSelector(getCameraError) !== null
   const lensChoice = useLensChoice()
   const frame = frameIn(room)
 
@@ -38,11 +51,12 @@ export function CameraPage () {
       <View style={styles.controls}>
         <Shaded edge='top'>
           <TopBar />
-          {!error && <Teleprompter width={room.width} />}
+          {!hasFailed && <Teleprompter width={room.width} />}
         </Shaded>
-        <View style={styles.middle}>{error ? <CameraFailure error={error} /> : <SelfTimer />}</View>
-        <Dock lensChoice={lensChoice} />
+        <View style={styles.middle}><Middle lensChoice={lensChoice} /></View>
+        <Shaded edge='bottom' style={{ minHeight: room.height - frame.height, justifyContent: 'center' }}><Dock /></Shaded>
       </View>
+      <SelfTimer />
       <Announcer />
       {isShown && <StayAwake />}
     </View>
@@ -52,5 +66,5 @@ export function CameraPage () {
 const styles = StyleSheet.create({
   page: { flex: 1, alignItems: 'center' },
   controls: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  middle: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' }
+  middle: { flex: 1, zIndex: 1, pointerEvents: 'box-none' }
 })

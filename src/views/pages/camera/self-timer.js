@@ -21,7 +21,7 @@ export function SelfTimer () {
 }
 
 const styles = StyleSheet.create({
-  centre: { alignItems: 'center', pointerEvents: 'none' },
+  centre: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   disc: { width: DISC, height: DISC, alignItems: 'center', justifyContent: 'center', borderRadius: DISC / 2, backgroundColor: dark.scrim },
   digits: { fontSize: 144, lineHeight: 170, fontWeight: '800', letterSpacing: -4, color: dark.text, fontVariant: ['tabular-nums'] }
 })

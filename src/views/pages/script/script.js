@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useRef, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { Button } from '@components/button'
@@ -16,6 +16,9 @@ import { space } from '@styles'
 
 import { CueButtons } from './cue-buttons'
 import { Reading } from './reading'
+
+// Of the screen's height. The field then stays whole above the keyboard.
+const FIELD_SHARE = 0.32
 
 const withCommas = number => number.toLocaleString('en-US')
 
@@ -33,6 +36,7 @@ function Facts ({ length }) {
 /** Saves as it is typed. Text past the limit stays in the field, to be cut down there, and is not dropped without asking. */
 export function ScriptPage ({ navigation }) {
   const dispatch = useDispatch()
+  const { height } = useWindowDimensions()
   const [draft, setDraft] = useState(useSelector(getScript).text)
   const [selection, setSelection] = useState()
   const [leaving, setLeaving] = useState(null)
@@ -72,7 +76,7 @@ export function ScriptPage ({ navigation }) {
             setSelection(undefined)
           }}
           error={excess > 0 && `Too long by ${formatCount(excess, 'character')}. Only the first ${withCommas(LIMITS.scriptLength)} are saved.`}
-          inputStyle={styles.input}
+          inputStyle={[styles.input, { height: height * FIELD_SHARE }]}
         />
         <Facts length={text.length + excess} />
       </View>
@@ -93,8 +97,7 @@ export function ScriptPage ({ navigation }) {
 
 const styles = StyleSheet.create({
   editor: { gap: 6 },
-  // Short enough to stay whole above the keyboard on a small phone.
-  input: { height: 220, fontSize: 17, lineHeight: 24 },
+  input: { fontSize: 17, lineHeight: 24 },
   facts: { flexDirection: 'row', gap: space.s },
   fill: { flex: 1 }
 })

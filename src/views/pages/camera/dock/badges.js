@@ -2,13 +2,17 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { Button } from '@components/button'
-import { HAS_SAMPLE_CAMERAS, NO_DUAL, cameraActions, getCameraError, getLenses, getUsesSamples } from '@core/camera'
+import { NO_DUAL, getLenses, getUsesSamples } from '@core/camera'
 import { getSettings, settingsActions } from '@core/settings'
-import { STORAGE_LOW, getIsStorageLow, getIsTakeRunning, getTakes } from '@core/takes'
-import { TARGET, dark, space } from '@styles'
+import { STORAGE_LOW, getIsStorageLow, getIsTakeRunning } from '@core/takes'
+import { TARGET, space } from '@styles'
 
-import { Chip } from '../chip'
-import { getLacksDual } from '../selectors'
+import { Chip, PLATE } from '../chip'
+import { SamplesButton } from '../samples-button'
+import { getHasTakes, getLacksDual } from '../selectors'
+
+// Of the instruments, which run along the foot and up both sides.
+const CLEAR = TARGET + space.m
 
 const getIsFocusLocked = state => Object.values(getLenses(state)).some(({ focus }) => focus?.lock)
 
@@ -16,21 +20,17 @@ const getIsFocusLocked = state => Object.values(getLenses(state)).some(({ focus 
 function BetweenTakes () {
   const dispatch = useDispatch()
   const { ghostEnabled, ghostFrame } = useSelector(getSettings)
-  const hasTakes = useSelector(state => !getTakes(state).isEmpty())
-  const hasFailed = useSelector(getCameraError) !== null
-  const lacksDual = useSelector(getLacksDual) && !hasTakes && !hasFailed
-  const usesSamples = useSelector(getUsesSamples)
+  const hasTakes = useSelector(getHasTakes)
+  const lacksDual = useSelector(getLacksDual) && !hasTakes
   const isStorageLow = useSelector(getIsStorageLow)
   const switchGhost = () => dispatch(settingsActions.change({ ghostFrame: ghostFrame === 'first' ? 'last' : 'first' }))
   return (
     <>
       {isStorageLow && <Chip loud role='alert' icon='sd-card-alert'>{STORAGE_LOW}</Chip>}
       {lacksDual && <Chip>{NO_DUAL}</Chip>}
-      {HAS_SAMPLE_CAMERAS && !usesSamples && (hasFailed || lacksDual) && (
-        <Button label='Use sample cameras' onPress={() => dispatch(cameraActions.chooseSamples(true))} style={styles.button} />
-      )}
-      {ghostEnabled && !hasFailed && (hasTakes
-        ? <Button icon='layers' label={`Ghost: ${ghostFrame} frame`} onPress={switchGhost} style={styles.button} />
+      {lacksDual && <SamplesButton style={PLATE} />}
+      {ghostEnabled && (hasTakes
+        ? <Button icon='layers' label={`Ghost: ${ghostFrame} frame`} onPress={switchGhost} style={PLATE} />
         : <Chip icon='layers'>Ghost shows your previous take</Chip>)}
     </>
   )
@@ -50,6 +50,5 @@ export function Badges () {
 }
 
 const styles = StyleSheet.create({
-  badges: { pointerEvents: 'box-none', alignItems: 'center', gap: space.xs, paddingHorizontal: TARGET, paddingBottom: space.xs },
-  button: { borderColor: dark.glass, backgroundColor: dark.scrim }
+  badges: { pointerEvents: 'box-none', position: 'absolute', left: CLEAR, right: CLEAR, bottom: CLEAR, alignItems: 'center', gap: space.xs }
 })

@@ -1,1 +1,3 @@
+export { Badges } from './badges'
 export { Dock } from './dock'
+export { Instruments } from './instruments'

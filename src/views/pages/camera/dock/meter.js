@@ -47,7 +47,7 @@ export function Meter () {
 }
 
 const styles = StyleSheet.create({
-  meter: { height: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.s, paddingRight: space.m, borderRadius: radius.pill, backgroundColor: dark.scrim },
+  meter: { height: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.s, paddingRight: 10, borderRadius: radius.pill, backgroundColor: dark.scrim },
   button: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: radius.pill, borderColor: dark.glass },
   level: { gap: space.xs, paddingTop: space.xs },
   track: { width: BAR, height: 5, overflow: 'hidden', borderRadius: radius.pill, backgroundColor: dark.glass },

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { getPalmStatus } from '@core/palm'
 import { getRecordBlock, getTakePhase } from '@core/takes'
-import { space } from '@styles'
+import { TARGET } from '@styles'
 
 import { Chip } from '../chip'
 
@@ -22,5 +22,5 @@ export function PalmHint () {
 }
 
 const styles = StyleSheet.create({
-  hint: { pointerEvents: 'none', flex: 1, alignItems: 'center', paddingHorizontal: space.xs }
+  hint: { pointerEvents: 'none', flex: 1, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' }
 })

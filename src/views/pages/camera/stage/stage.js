@@ -3,6 +3,7 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import { useSelector } from 'react-redux'
 
 import { StoredImage } from '@components/stored-image'
+import { getLiveMode } from '@core/camera'
 import { getSettings } from '@core/settings'
 import { getTakePhase, getTakes } from '@core/takes'
 import { dark, radius } from '@styles'
@@ -16,7 +17,7 @@ const GHOST_OPACITY = 0.35
 function getGhostPath (state) {
   const { ghostEnabled, ghostFrame } = getSettings(state)
   const take = getTakes(state).last()
-  if (!ghostEnabled || !take || getTakePhase(state) === 'recording') return null
+  if (!ghostEnabled || !take || !getLiveMode(state) || getTakePhase(state) === 'recording') return null
   return ghostFrame === 'last' ? take.lastFramePath : take.thumbnailPath
 }
 

@@ -1,1 +1,1 @@
-export { Teleprompter } from './teleprompter'
+export { AddScript, Teleprompter } from './teleprompter'

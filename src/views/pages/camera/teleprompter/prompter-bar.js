@@ -4,7 +4,9 @@ import { useDispatch, useSelector } from 'react-redux'
 import { IconButton } from '@components/icon-button'
 import { Label } from '@components/label'
 import { MODE_NAMES, getWantedMode } from '@core/camera'
+import { navigationActions } from '@core/navigation'
 import { getScroll, prompterActions } from '@core/prompter'
+import { getIsTakeRunning } from '@core/takes'
 import { space } from '@styles'
 
 function shotSteps ({ index, count, finished }, mode) {
@@ -29,7 +31,8 @@ function Step ({ action, ...props }) {
 }
 
 /** Where the prompter is, and the ways to move it: by shot in a script with cues, and by line in one without. */
-export function PrompterBar ({ shot, isTakeRunning, onEdit }) {
+export function PrompterBar ({ shot }) {
+  const isTakeRunning = useSelector(getIsTakeRunning)
   const scroll = useSelector(getScroll)
   const mode = useSelector(getWantedMode)
   const steps = shot.count > 0 ? shotSteps(shot, mode) : lineSteps(scroll)
@@ -43,7 +46,7 @@ export function PrompterBar ({ shot, isTakeRunning, onEdit }) {
     <View style={styles.bar}>
       <Step icon='replay' size={20} {...rewind} />
       {steps && <View style={styles.steps}><Step {...steps.before} />{place}<Step {...steps.after} /></View>}
-      <IconButton icon='edit' size={20} label='Edit script' onPress={onEdit} />
+      <Step icon='edit' size={20} label='Edit script' action={navigationActions.go('Script')} />
     </View>
   )
 }

@@ -10,6 +10,7 @@ import { getIsPrompterOn, getRollingSince, getScript, getScroll, getShot } from 
 import { getIsTakeRunning } from '@core/takes'
 import { space } from '@styles'
 
+import { PLATE } from '../chip'
 import { PrompterBar } from './prompter-bar'
 
 function Words ({ shot, width }) {
@@ -28,28 +29,29 @@ function Words ({ shot, width }) {
   return <ScriptLines key={shot.from} {...{ scroll, fontSize, width, rollingSince }} />
 }
 
+const getIsEmpty = state => getShot(state).count === 0 && getShot(state).words.length === 0
+
 /** The script, one shot at a time. Its words take no touches, so an inset beneath them can still be dragged. */
 export function Teleprompter ({ width }) {
-  const dispatch = useDispatch()
-  const isOn = useSelector(getIsPrompterOn)
-  const isTakeRunning = useSelector(getIsTakeRunning)
+  const isShown = useSelector(state => getIsPrompterOn(state) && !getIsEmpty(state))
   const shot = useSelector(getShot)
-  const edit = () => dispatch(navigationActions.go('Script'))
-
-  if (!isOn) return null
-  if (shot.count === 0 && shot.words.length === 0) {
-    return !isTakeRunning && <Button icon='edit' label='Add a script' onPress={edit} style={styles.add} />
-  }
-  return (
+  return isShown && (
     <View role='group' aria-label='Script' style={styles.strip}>
       <Words shot={shot} width={width} />
-      <PrompterBar shot={shot} isTakeRunning={isTakeRunning} onEdit={edit} />
+      <PrompterBar shot={shot} />
     </View>
   )
+}
+
+/** Stands where the script will be. */
+export function AddScript () {
+  const dispatch = useDispatch()
+  const isShown = useSelector(state => getIsPrompterOn(state) && getIsEmpty(state) && !getIsTakeRunning(state))
+  return isShown && <Button icon='edit' label='Add a script' onPress={() => dispatch(navigationActions.go('Script'))} style={[PLATE, styles.add]} />
 }
 
 const styles = StyleSheet.create({
   strip: { pointerEvents: 'box-none', paddingTop: space.xs },
   message: { pointerEvents: 'none', flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.s, paddingTop: space.m },
-  add: { alignSelf: 'center', marginTop: space.xs }
+  add: { alignSelf: 'center', marginTop: space.m }
 })

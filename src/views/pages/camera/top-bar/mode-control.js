@@ -18,15 +18,14 @@ export function ModeControl () {
   const live = useSelector(getLiveMode)
   const place = MODES.indexOf(wanted)
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(place * SEGMENT, { duration: SLIDE_MS }) }] }))
-  const isLocked = Boolean(options[place].reason)
 
   return (
     <View role='radiogroup' aria-label='Camera mode' aria-busy={wanted !== live} style={styles.group}>
       <View style={styles.track} />
-      <Animated.View style={[styles.marker, isLocked && styles.lockedMarker, slide]} />
+      <Animated.View style={[styles.marker, slide]} />
       {options.map(({ mode, label, reason }) => (
         <Control key={mode} role='radio' label={label} aria-checked={mode === live} reason={reason} onPress={() => dispatch(cameraActions.chooseMode(mode))} style={styles.segment}>
-          <Label kind='control' colour={mode === wanted && !isLocked ? 'onSelected' : 'text'} maxFontSizeMultiplier={1.2}>{label}</Label>
+          <Label kind='control' colour={mode === wanted ? 'onSelected' : 'text'} maxFontSizeMultiplier={1.2}>{label}</Label>
         </Control>
       ))}
     </View>
@@ -39,6 +38,5 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row' },
   track: { ...pill, left: 0, right: 0, backgroundColor: dark.glass },
   marker: { ...pill, width: SEGMENT, backgroundColor: dark.selected },
-  lockedMarker: { backgroundColor: dark.glass },
   segment: { width: SEGMENT, height: TARGET, alignItems: 'center', justifyContent: 'center' }
 })

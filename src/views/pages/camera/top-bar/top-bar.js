@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
+import { Icon } from '@components/icon'
 import { IconButton } from '@components/icon-button'
 import { getWantedMode } from '@core/camera'
 import { navigationActions } from '@core/navigation'
@@ -28,7 +29,7 @@ export function TopBar () {
     <>
       <View style={styles.row}>
         <View style={styles.side}>
-          {!isTakeRunning && <IconButton icon='close' label='Close camera' onPress={() => dispatch(navigationActions.back())} />}
+          {isTakeRunning ? <Icon name='lock' size={16} /> : <IconButton icon='close' label='Close camera' onPress={() => dispatch(navigationActions.back())} />}
         </View>
         <ModeControl />
         <LayoutButton isOpen={isPicking} onPress={() => setPicking(!isPicking)} />
@@ -40,5 +41,5 @@ export function TopBar () {
 
 const styles = StyleSheet.create({
   row: { pointerEvents: 'box-none', flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: space.s, paddingTop: space.xs },
-  side: { width: TARGET }
+  side: { width: TARGET, alignItems: 'center' }
 })

@@ -9,6 +9,8 @@ import { clamp } from '@core/reel/numbers'
 import { TARGET, dark, radius, space } from '@styles'
 
 import { ExposureSlider } from './exposure-slider'
+import { Meter } from './meter'
+import { PalmHint } from './palm-hint'
 
 /** A tap goes from the normal view to 2×, and from anywhere else back to normal. */
 function ZoomButton ({ zoom, abilities: { minZoom, maxZoom }, onChange }) {
@@ -20,22 +22,18 @@ function ZoomButton ({ zoom, abilities: { minZoom, maxZoom }, onChange }) {
   )
 }
 
-/** Zoom and exposure for the chosen lens, and the swap in Dual. They rise over the footage from the row that they are in. */
-export function LensControls ({ lensChoice: { lens, isExposureOpen, setExposureOpen } }) {
+/** What lies over the foot of the footage: exposure and zoom for the chosen lens, the swap in Dual, and the meter. */
+export function Instruments ({ lensChoice: { lens, isExposureOpen, setExposureOpen } }) {
   const dispatch = useDispatch()
   const { zoom, exposure, abilities } = useSelector(state => getLenses(state)[lens])
   const isDual = useSelector(getLiveMode) === 'dual'
   const adjust = change => dispatch(cameraActions.adjust(lens, change))
   const showsSlider = isExposureOpen && abilities.exposure
   return (
-    <View style={styles.anchor}>
-      <View style={styles.controls}>
-        <View style={styles.column}>
-          {isDual && <IconButton icon='flip-camera-android' size={22} label='Swap cameras' onPress={() => dispatch(cameraActions.swap())} style={styles.round} />}
-          <ZoomButton zoom={zoom} abilities={abilities} onChange={zoom => adjust({ zoom })} />
-        </View>
-        <View style={styles.column}>
-          {showsSlider && <ExposureSlider value={exposure} onChange={exposure => adjust({ exposure })} />}
+    <View style={styles.instruments}>
+      <View style={styles.side}>
+        {showsSlider && <ExposureSlider value={exposure} onChange={exposure => adjust({ exposure })} />}
+        <View style={styles.pair}>
           <IconButton
             icon='wb-sunny'
             size={20}
@@ -46,15 +44,22 @@ export function LensControls ({ lensChoice: { lens, isExposureOpen, setExposureO
             onPress={() => setExposureOpen(!isExposureOpen)}
             style={styles.round}
           />
+          <ZoomButton zoom={zoom} abilities={abilities} onChange={zoom => adjust({ zoom })} />
         </View>
+      </View>
+      <PalmHint />
+      <View style={[styles.side, styles.right]}>
+        {isDual && <IconButton icon='flip-camera-android' size={22} label='Swap cameras' onPress={() => dispatch(cameraActions.swap())} style={styles.round} />}
+        <Meter />
       </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  anchor: { pointerEvents: 'box-none', width: 2 * TARGET + space.xs, height: TARGET },
-  controls: { pointerEvents: 'box-none', position: 'absolute', right: 0, bottom: 0, flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
-  column: { gap: space.xs },
+  instruments: { pointerEvents: 'box-none', position: 'absolute', left: space.s, right: space.s, bottom: space.s, flexDirection: 'row', alignItems: 'flex-end' },
+  side: { pointerEvents: 'box-none', width: 2 * TARGET + space.xs, gap: space.xs },
+  right: { alignItems: 'flex-end' },
+  pair: { flexDirection: 'row', gap: space.xs },
   round: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, backgroundColor: dark.scrim }
 })
