@@ -34,7 +34,7 @@ async function trackFile (host, path, onShare) {
     const scale = Math.min(1, LONG_SIDE / Math.max(video.width, video.height))
     const [width, height] = [video.width, video.height].map(side => Math.round(side * scale))
     const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })
-    const timesMs = Array.from({ length: Math.floor(video.durationMs / STEP_MS) + 1 }, (_, index) => index * STEP_MS)
+    const timesMs = Array.from({ length: Math.floor(await video.measureMs() / STEP_MS) + 1 }, (_, index) => index * STEP_MS)
     const entries = []
     let mesh = null
 

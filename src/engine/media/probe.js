@@ -6,11 +6,11 @@ const nominalRate = rate => rate > 45 ? 60 : 30
 
 /** What a recording holds. It decodes a frame, so a file that passes does play. */
 export async function probe (host, { path }) {
-  const { input, track, width, height, durationMs, framesAt, close } = await openVideo(host, path)
+  const { input, track, width, height, measureMs, framesAt, close } = await openVideo(host, path)
   try {
     for await (const sample of framesAt([0])) sample.close()
     return {
-      durationMs: Math.round(durationMs),
+      durationMs: Math.round(await measureMs()),
       width,
       height,
       fps: nominalRate((await track.computeFrameRateMetrics()).bestGuessFrameRate),

@@ -33,7 +33,8 @@ export async function openVideo (host, path) {
     track,
     width,
     height,
-    durationMs: await track.computeDuration().catch(refuseFile) * 1000,
+    /** A browser's recording has no index, so this reads through all of it. */
+    measureMs: async () => await track.computeDuration().catch(refuseFile) * 1000,
     /** The VideoSample showing at each time; before and after the footage, its first and last. Close each one. */
     framesAt: timesMs => readFrames(track, timesMs.map(timeMs => Math.max(firstSeconds, timeMs / 1000))),
     close: () => input.dispose()
