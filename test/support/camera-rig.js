@@ -30,7 +30,7 @@ module.exports = function installRig ({ cameras, sound, openMs, microphones, cap
   async function footage (url) {
     const video = Object.assign(document.createElement('video'), { muted: true, loop: true })
     video.src = URL.createObjectURL(await (await fetch(url)).blob())
-    await video.play()
+    await Promise.all([new Promise(resolve => video.requestVideoFrameCallback(resolve)), video.play()])
     let last = new VideoFrame(video)
     // The video has no frame to give while it loops back.
     const next = () => {
