@@ -21,8 +21,9 @@ function colourAt (dbfs) {
 }
 
 function Level () {
-  const dbfs = useSelector(state => Math.round(getLevel(state)))
-  const text = `${dbfs} dBFS`
+  const level = useSelector(getLevel) // null while a phone's take has the microphone
+  const dbfs = level ?? SILENCE_DBFS
+  const text = level === null ? 'In use' : `${dbfs} dBFS`
   return (
     <View role='meter' aria-label='Audio level' aria-valuemin={SILENCE_DBFS} aria-valuemax={0} aria-valuenow={dbfs} aria-valuetext={text} style={styles.level}>
       <View style={styles.track}><View style={[styles.bar, { width: BAR * (1 - dbfs / SILENCE_DBFS), backgroundColor: colourAt(dbfs) }]} /></View>
