@@ -1,17 +1,14 @@
-import { createSelector, lruMemoize } from 'reselect'
-
 import { getIsForeground } from '@core/lifecycle/selectors'
 import { getInputRequest } from '@core/microphone/selectors'
 import { getScreen } from '@core/navigation/selectors'
 import { getSettings } from '@core/settings/selectors'
 import { getIsLockedByTake } from '@core/takes/phase'
+import { createLatestSelector } from '@core/utils'
 
 import { layoutOf } from './layout'
 import { LOCKED_BY_TAKE } from './messages'
 import { MODES, MODE_NAMES, whyUnsupported } from './modes'
 import { qualityOptions } from './quality'
-
-const createLatestSelector = (inputs, combine) => createSelector(inputs, combine, { memoize: lruMemoize, argsMemoize: lruMemoize })
 
 export const getCamera = state => state.camera
 

@@ -1,12 +1,10 @@
-import { createSelector, createSelectorCreator, lruMemoize } from 'reselect'
+import { createSelector } from 'reselect'
 
 import { makePlan } from '@core/reel/plan'
 import { makeTimeline } from '@core/reel/timeline'
+import { createLatestSelector } from '@core/utils'
 
 import { Project } from './entities'
-
-// The default cache would keep a plan for every step that undo still holds.
-const createLatestSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize })
 
 const NO_PROJECT = Project()
 

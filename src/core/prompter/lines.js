@@ -10,7 +10,7 @@ const SMALLEST_SHRINK = 0.6
 const CLUSTER = /\p{Regional_Indicator}{2}|.(?:\u094d\p{L}|\u200d.|[\p{M}\p{Emoji_Modifier}])*/gu
 // Advances in ems, a little over those of the platforms' bold faces.
 const ADVANCES = [
-  [/[ iljI.,:;'‘’!|]/, 0.3],
+  [/[iljI.,:;'‘’!|]/, 0.3],
   [/[ftr()-]/, 0.42],
   [/[mwMW@%—…]/, 0.94],
   [/[A-Z]/, 0.72],
@@ -18,6 +18,7 @@ const ADVANCES = [
   [/[\u0020-\u052f“”]/, 0.6],
   [/\u200c|\u200d|\ufe0f/, 0]
 ]
+const SPACE = 0.3
 const WIDE = 1.25
 
 const advanceOf = character => ADVANCES.find(([pattern]) => pattern.test(character))?.[1] ?? WIDE
@@ -42,16 +43,17 @@ export function breakLines (words, fontSize) {
   const lines = []
   let open = null
   for (const word of words.flatMap(word => breakWord(word, ems))) {
-    if (open && widthOf(`${open.text} ${word.text}`) <= ems) {
-      open.text += ` ${word.text}`
+    const width = widthOf(word.text)
+    if (open && open.width + SPACE + width <= ems) {
+      open.width += SPACE + width
       open.words.push(word)
     } else {
-      open = { text: word.text, at: word.at, words: [word] }
+      open = { width, words: [word] }
       lines.push(open)
     }
     if (word.endsParagraph) open = null
   }
-  return lines.map(line => ({ ...line, shrink: Math.min(1, ems / widthOf(line.text)) }))
+  return lines.map(({ width, words }) => ({ text: words.map(word => word.text).join(' '), at: words[0].at, words, shrink: Math.min(1, ems / width) }))
 }
 
 export const rowsInView = fontSize => fontSize <= 30 ? 4 : 3

@@ -1,11 +1,12 @@
-import { createSelector } from 'reselect'
-
 import { getProject } from '@core/projects'
 import { getSettings } from '@core/settings'
+import { createLatestSelector } from '@core/utils'
 
 import { readingMs } from './pace'
 import { planScroll } from './scroll'
 import { hasCues, readShots, shotIndexAt, spokenText } from './shots'
+
+const REHEARSED_WORDS = 150
 
 export const getScript = state => getProject(state).script
 
@@ -15,15 +16,15 @@ export const getRollingSince = state => state.prompter.rollingSince
 
 const getText = state => getScript(state).text
 
-export const getShots = createSelector([getText], readShots)
+export const getShots = createLatestSelector([getText], readShots)
 
-const getWords = createSelector([getShots], shots => shots.flatMap(shot => shot.words))
+const getWords = createLatestSelector([getShots], shots => shots.flatMap(shot => shot.words))
 
 /** Every word of the script, without its cues. */
 export const getSpokenScript = state => spokenText(getWords(state))
 
 /** `mode` is null where the shot leaves the camera as it is. `count` is 0 in a script without cues. */
-export const getShot = createSelector([getShots, getScript], (shots, { at, finished, overrides }) => {
+export const getShot = createLatestSelector([getShots, getScript], (shots, { at, finished, overrides }) => {
   const index = shotIndexAt(shots, at)
   const shot = shots[index]
   const count = hasCues(shots) ? shots.length : 0
@@ -34,12 +35,13 @@ export const getShot = createSelector([getShots, getScript], (shots, { at, finis
 /** Whether cues drive the camera just now. */
 export const getIsCued = state => getIsPrompterOn(state) && getShot(state).count > 0 && !getShot(state).finished
 
-export const getScroll = createSelector([getShot, getScript], planScroll)
+export const getScroll = createLatestSelector([getShot, getScript], planScroll)
 
-/** The whole script from its start, whatever has been recorded. */
-export const getRehearsal = createSelector([getWords, getScript], (words, { speed, fontSize }) => planScroll({ words }, { at: 0, speed, fontSize }))
+/** The opening of the script, whatever has been recorded. It is worked out again at each keystroke, so it is kept short. */
+export const getRehearsal = createLatestSelector([getWords, getScript], (words, { speed, fontSize }) =>
+  planScroll({ words: words.slice(0, REHEARSED_WORDS) }, { at: 0, speed, fontSize }))
 
-export const getScriptFacts = createSelector([getShots, getWords, getScript], (shots, words, { speed }) => ({
+export const getScriptFacts = createLatestSelector([getShots, getWords, getScript], (shots, words, { speed }) => ({
   wordCount: words.length,
   shotCount: hasCues(shots) ? shots.length : 0,
   readingMs: readingMs(words, speed)

@@ -3,14 +3,14 @@
  * lines all carry theirs, so a place outlives a change of font size or of the cues around it.
  */
 
-const BLANK = '\\s\\u200b\\u200e\\u200f\\u2060'
+// With the unseen characters that pasting brings: controls, direction marks, and the stand-in for a picture.
+const BLANK = '\\s\\x00-\\x1f\\u200b\\u200e\\u200f\\u2060\\ufffc'
 const WORD = new RegExp(`[^${BLANK}]+`, 'g')
 // Notes apps and chat assistants wrap a cue in list marks, emphasis or escapes.
 const CUE = new RegExp(`^[${BLANK}*_#>•\\\\-]*[[［][${BLANK}]*(selfie|back|dual)[${BLANK}]*\\\\?[\\]］][*_:]*`, 'i')
 
 function wordsOf (line, at) {
-  const words = [...line.matchAll(WORD)].map(match => ({ text: match[0], at: at + match.index }))
-  return words.map((word, index) => ({ ...word, endsParagraph: index === words.length - 1 }))
+  return [...line.matchAll(WORD)].map((match, index, all) => ({ text: match[0], at: at + match.index, endsParagraph: index === all.length - 1 }))
 }
 
 /**

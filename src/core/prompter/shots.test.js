@@ -14,6 +14,7 @@ describe('reading shots', () => {
     ['with the line separators of a notes app', CLEAN.replaceAll('\n', '\u2028')],
     ['with a byte order mark', `\ufeff${CLEAN}`],
     ['with blank lines and trailing spaces', `\n\n${CLEAN.replaceAll('\n', '  \n\t\n')}\n`],
+    ['with a NUL and a picture from a note', `\ufffc\n${CLEAN}\0`],
     ['with no-break spaces', CLEAN.replaceAll(' ', '\u00a0')],
     ['with accents as separate marks', CLEAN.normalize('NFD')],
     ['with cues in any case and spacing', CLEAN.replace('[selfie]', '  [ SELFIE ] ').replace('[back]', '\t[Back]').replace('[dual]', '\u200b[\u00a0dual]')],

@@ -51,7 +51,7 @@ export function CameraPage () {
       <View style={styles.controls}>
         <Shaded edge='top'>
           <TopBar />
-          {!hasFailed && <Teleprompter width={room.width} />}
+          {isShown && !hasFailed && <Teleprompter width={room.width} />}
         </Shaded>
         <View style={styles.middle}><Middle lensChoice={lensChoice} /></View>
         <Shaded edge='bottom' style={{ minHeight: room.height - frame.height, justifyContent: 'center' }}><Dock /></Shaded>

@@ -25,7 +25,7 @@ function Level () {
   const dbfs = level ?? SILENCE_DBFS
   const text = level === null ? 'In use' : `${dbfs} dBFS`
   return (
-    <View role='meter' aria-label='Audio level' aria-valuemin={SILENCE_DBFS} aria-valuemax={0} aria-valuenow={dbfs} aria-valuetext={text} style={styles.level}>
+    <View accessible role='meter' aria-label='Audio level' aria-valuemin={SILENCE_DBFS} aria-valuemax={0} aria-valuenow={dbfs} aria-valuetext={text} style={styles.level}>
       <View style={styles.track}><View style={[styles.bar, { width: BAR * (1 - dbfs / SILENCE_DBFS), backgroundColor: colourAt(dbfs) }]} /></View>
       <Label kind='time' numberOfLines={1} allowFontScaling={false} style={styles.reading}>{text}</Label>
     </View>
@@ -38,18 +38,22 @@ export function Meter () {
   const isTakeRunning = useSelector(getIsTakeRunning)
   const [isPicking, setPicking] = useState(false)
   return (
-    <View style={styles.meter}>
-      <Icon name={INPUT_KINDS[input?.kind]?.icon ?? 'mic'} size={18} />
-      <Level />
-      {!isTakeRunning && <Control label={input ? `Microphone: ${input.name}` : 'Microphone'} onPress={() => setPicking(true)} style={styles.button} />}
+    <View>
+      {isTakeRunning
+        ? <View style={styles.plate} />
+        : <Control label={input ? `Microphone: ${input.name}` : 'Microphone'} onPress={() => setPicking(true)} style={styles.plate} />}
+      <View style={styles.face}>
+        <Icon name={INPUT_KINDS[input?.kind]?.icon ?? 'mic'} size={18} />
+        <Level />
+      </View>
       {isPicking && !isTakeRunning && <MicrophoneSheet onClose={() => setPicking(false)} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  meter: { height: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.s, paddingRight: 10, borderRadius: radius.pill, backgroundColor: dark.scrim },
-  button: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: radius.pill, borderColor: dark.glass },
+  plate: { position: 'absolute', inset: 0, borderRadius: radius.pill, backgroundColor: dark.scrim },
+  face: { pointerEvents: 'none', height: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.s, paddingRight: 10 },
   level: { gap: space.xs, paddingTop: space.xs },
   track: { width: BAR, height: 5, overflow: 'hidden', borderRadius: radius.pill, backgroundColor: dark.glass },
   bar: { flex: 1 },

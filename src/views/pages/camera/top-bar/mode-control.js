@@ -38,5 +38,6 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row' },
   track: { ...pill, left: 0, right: 0, backgroundColor: dark.glass },
   marker: { ...pill, width: SEGMENT, backgroundColor: dark.selected },
-  segment: { width: SEGMENT, height: TARGET, alignItems: 'center', justifyContent: 'center' }
+  // On Android the stage's gestures take a touch through any view without a background, and a radius gives it one.
+  segment: { width: SEGMENT, height: TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill }
 })

@@ -21,7 +21,8 @@ export function Tool ({ icon, caption, isOn, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  tool: { flex: 1, height: TOOLS_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  // Rounded for the same reason as a segment of the mode control.
+  tool: { flex: 1, height: TOOLS_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.m },
   disc: { width: 30, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   on: { backgroundColor: dark.selected }
 })
