@@ -74,7 +74,7 @@ function lensIn (frame, rect) {
   return red > 150 && blue < 100 ? 'front' : blue > 150 && red < 100 ? 'back' : null
 }
 
-/** Of a test pattern that fills `rect`'s width, whether it is mirrored and the page's clock when it was drawn. */
+/** Of a test pattern that fills `rect`'s width, whether it is mirrored and the page's clock (which wraps at 163 s) when it was drawn. */
 function readPattern (frame, rect = { x: 0, y: 0, width: 1, height: 1 }) {
   const unit = rect.width / 18
   const rowHeight = unit * frame.width / frame.height
@@ -89,7 +89,4 @@ function readPattern (frame, rect = { x: 0, y: 0, width: 1, height: 1 }) {
   return { mirrored, clockMs: bits.reduce((sum, bit) => sum + bit) * 10 }
 }
 
-/** The pattern's clock has 14 bits of 10 ms. */
-const CLOCK_WRAP_MS = 163840
-
-module.exports = { BUILT_IN, CLOCK_WRAP_MS, fakeCameras, lensIn, readPattern }
+module.exports = { BUILT_IN, COLOURS, fakeCameras, lensIn, readPattern }
