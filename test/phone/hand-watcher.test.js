@@ -55,7 +55,7 @@ test('an empty picture is clear only once all of it has been searched, by the wa
   const startedAt = Date.now()
   const sightings = await stream(film(EMPTY_ROOM, BACK), hasEnded)
 
-  expect(sightings.slice(-3)).toEqual([false, false, true].map(isClear => ({ at: expect.any(Number), palms: [], isClear })))
+  expect(sightings.slice(-4)).toEqual([false, false, false, true].map(isClear => ({ at: expect.any(Number), palms: [], isClear })))
   expect(sightings[0].at).toBeGreaterThan(startedAt)
   expect(sightings.at(-1).at).toBeLessThanOrEqual(Date.now())
 })

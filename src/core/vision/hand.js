@@ -17,8 +17,8 @@ export const LITTLE = 17
 const STEADY_LANDMARKS = [0, 1, 2, 3, 5, 6, 9, 10, 13, 14, 17, 18]
 
 // Low, because the landmark model has the last word on whether it is a hand.
-const MIN_DETECTION = 0.3
-const MIN_PRESENCE = 0.6
+const MIN_DETECTION = 0.25
+const MIN_PRESENCE = 0.5
 
 /** The region to give the landmark model for each hand that the detector saw in `area`. */
 export function readHandRegions (outputs, area) {

@@ -16,6 +16,12 @@ import { distance } from './regions'
 const MAX_HANDS = 4
 // The detector's angle is rough, so this only spares the landmark model the hands that plainly hang or lie.
 const MAX_DETECTED_LEAN = 0.4 * Math.PI
+
+// The detector notices a hand that is smaller than this share of its area, but misjudges its size and place.
+// It is run again on a close-up, which is ZOOM times the hand's region.
+const FAR = 0.2
+const ZOOM = 3
+
 const LOOK_EVERY_MS = 170
 
 export function createPalmSearch () {
@@ -23,7 +29,10 @@ export function createPalmSearch () {
   return { looks: 0, emptyLooks: 0, followed: [], picture: null, steps: [], hands: [], palms: [] }
 }
 
-/** A look returns to the palms that it knows, and searches one area, in turn, for more. */
+/**
+ * A look returns to the palms that it knows, and searches one area, in turn, for more. A hand passes through
+ * the tasks 'detect', 'zoom' (if it is far), 'screen' (its landmarks) and 'confirm' (if it seems an open palm).
+ */
 export function beginLook (search, picture) {
   'worklet'
   const areas = searchAreas(picture)
@@ -39,11 +48,16 @@ export function isLooking (search) {
   return search.steps.length > 0
 }
 
+function usesDetector ({ task }) {
+  'worklet'
+  return task === 'detect' || task === 'zoom'
+}
+
 export function nextRun (search) {
   'worklet'
-  const { task, region } = search.steps[0]
-  const { name, side, black } = task === 'detect' ? PALM_DETECTOR : HAND_LANDMARKER
-  return { name, input: sampleRegion(search.picture, region, side, black) }
+  const step = search.steps[0]
+  const { name, side, black } = usesDetector(step) ? PALM_DETECTOR : HAND_LANDMARKER
+  return { name, input: sampleRegion(search.picture, step.region, side, black) }
 }
 
 function isKnown (search, region) {
@@ -51,17 +65,19 @@ function isKnown (search, region) {
   return search.hands.some(known => distance(known, region) < known.size / 4)
 }
 
-export function takeOutputs (search, outputs) {
+function takeDetections (search, { task, region }, outputs) {
   'worklet'
-  const { task, region } = search.steps.shift()
-  if (task === 'detect') {
-    search.steps = readHandRegions(outputs, region)
-      .filter(found => Math.abs(found.angle) < MAX_DETECTED_LEAN && !isKnown(search, found))
-      .slice(0, MAX_HANDS)
-      .map(found => ({ task: 'screen', region: found }))
-    return
-  }
+  const steps = readHandRegions(outputs, region)
+    .filter(found => Math.abs(found.angle) < MAX_DETECTED_LEAN && !isKnown(search, found))
+    .slice(0, MAX_HANDS)
+    .map(found => task === 'detect' && found.size < FAR * region.size
+      ? { task: 'zoom', region: { x: found.x, y: found.y, size: ZOOM * found.size, angle: 0 } }
+      : { task: 'screen', region: found })
+  search.steps = steps.concat(search.steps)
+}
 
+function takeLandmarks (search, { task, region }, outputs) {
+  'worklet'
   const hand = readHand(outputs, region)
   if (!hand) return
   const fitted = regionOfHand(hand)
@@ -75,6 +91,13 @@ export function takeOutputs (search, outputs) {
   }
   search.hands.push(fitted)
   if (isOpen) search.palms.push({ points: hand.points, region: fitted })
+}
+
+export function takeOutputs (search, outputs) {
+  'worklet'
+  const step = search.steps.shift()
+  if (usesDetector(step)) takeDetections(search, step, outputs)
+  else takeLandmarks(search, step, outputs)
 }
 
 /**
