@@ -5,8 +5,10 @@ import { extentOf, shiftWords, spreadOver, tidyTimes, wordsOf } from './word-tim
 
 // Services' word times are a few hundred milliseconds out, so only a longer silence says anything.
 const LONG_SILENCE_MS = 300
-const FAR_FROM_VOICE_MS = 500
-const LEAST_VOICE_PER_WORD_MS = 60
+// A word can be said too softly to count as voice, and be timed early on top of that.
+const FAR_FROM_VOICE_MS = 700
+const VOICE_PER_WORD_MS = 60
+const ENOUGH_VOICE_MS = 180
 const SENTENCE_PAUSE_MS = 700
 
 const lengthOf = ({ startMs, endMs }) => endMs - startMs
@@ -18,7 +20,7 @@ const voiceWithin = (span, voice) => voice
   .map(range => ({ ...range, startMs: Math.max(range.startMs, span.startMs), endMs: Math.min(range.endMs, span.endMs) }))
 
 const isVoiced = (span, wordCount, voice) =>
-  voiceWithin(span, voice).reduce((sum, range) => sum + lengthOf(range), 0) >= wordCount * LEAST_VOICE_PER_WORD_MS
+  voiceWithin(span, voice).reduce((sum, range) => sum + lengthOf(range), 0) >= Math.min(wordCount * VOICE_PER_WORD_MS, ENOUGH_VOICE_MS)
 
 /** `span` without the long silence that it may have at either end of `heard`. */
 const trimTo = (span, heard) => ({
@@ -35,17 +37,21 @@ function tightenWord (word, voice) {
 
 const endsSentence = (word, next) => /[.!?]["'”’)]*$/.test(word.w) || next.startMs - word.endMs > SENTENCE_PAUSE_MS
 
-const keepSpokenWords = (words, voice) => splitWords(words, endsSentence)
-  .map(sentence => sentence.filter(word => voice.some(range => distance(range, word) < FAR_FROM_VOICE_MS)))
-  .filter(sentence => sentence.length > 0 && isVoiced(extentOf(sentence), Math.min(sentence.length, 3), voice))
-  .flat()
-  .map(word => tightenWord(word, voice))
+function keepSpokenWords (words, voice) {
+  const isNear = (span, ranges) => ranges.some(range => distance(range, span) < FAR_FROM_VOICE_MS)
+  const sentences = splitWords(words, endsSentence).map(sentence => sentence.filter(word => isNear(word, voice))).filter(({ length }) => length > 0)
+  const voiced = new Set(sentences.filter(sentence => isVoiced(extentOf(sentence), sentence.length, voice)))
+  // A short word between pauses can miss its sound altogether. That sound is then left over, with no words on it.
+  const claimed = [...voiced].map(extentOf)
+  const leftOver = voice.filter(range => claimed.every(span => distance(range, span) >= 0))
+  return sentences.filter(sentence => voiced.has(sentence) || isNear(extentOf(sentence), leftOver)).flat().map(word => tightenWord(word, voice))
+}
 
 // These times are a guess, so a segment is kept or dropped whole.
 function splitSegment ({ text, startMs, endMs }, voice) {
   const texts = wordsOf(text)
   const segment = { startMs, endMs }
-  if (!isVoiced(segment, Math.min(texts.length, 3), voice)) return []
+  if (!isVoiced(segment, texts.length, voice)) return []
   const spans = splitWords(voiceWithin(segment, voice), (range, next) => range.take !== next.take).map(extentOf)
   return spreadOver(texts, spans.length > 1 ? spans : [trimTo(segment, spans[0])])
 }
