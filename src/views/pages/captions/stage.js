@@ -21,7 +21,7 @@ function Clock () {
   const { durationMs } = useSelector(getTimeline)
   return (
     <View style={[styles.side, styles.clock]}>
-      <Label kind='time'>{playhead}</Label>
+      <Label kind='time' testID='caption-clock'>{playhead}</Label>
       <Label kind='time' colour='muted'>{formatDuration(durationMs)}</Label>
     </View>
   )
