@@ -26,6 +26,8 @@ export function useReorder ({ count, width, indexAt, onLift, onMove }) {
     disableReanimated: true,
     enabled: count > 1,
     activateAfterLongPress: HOLD_MS,
+    // At its default, a drag of exactly the distance that ends the hold lifts the clip instead.
+    minDistance: SLOT_WIDTH,
     onActivate ({ x }) {
       const from = indexAt(x)
       onLift()
