@@ -48,7 +48,7 @@ test('other JSON is not a transcription', () => {
 })
 
 test('only letters of another script count as one', () => {
-  expect(['Türkiye’nin 99% ₹5 🔥 ℹ️ naïve Việt', 'آج', 'ਅੱਜ', 'Привет', '今日', 'आज'].map(hasOtherScript)).toEqual([false, true, true, true, true, true])
+  expect(['Türkiye’nin 99% ₹5 🔥 ℹ️ naïve Việt 2π', 'Καλημέρα', 'آج', 'ਅੱਜ', 'Привет', '今日', 'आज'].map(hasOtherScript)).toEqual([false, true, true, true, true, true, true])
 })
 
 const describeRecorded = hasSharedData ? describe : describe.skip

@@ -2,8 +2,14 @@
 
 const SHORTEST_WORD_MS = 40
 
-/** The words of typed or pasted text. Joiners stay, since emoji and Devanagari are built with them. */
-export const wordsOf = text => text.normalize('NFC').replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '').match(/[^\s\p{Cc}]+/gu) ?? []
+// Joiners are not among these, since emoji and Devanagari are built with them.
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g
+// The "bold" and "italic" letters of social posts, the ligatures of PDFs, and full-width letters.
+const DRESSED_UP = /[\u{1D400}-\u{1D7FF}\uFB00-\uFB06\uFF01-\uFF5E]/gu
+
+/** The words of typed or pasted text. */
+export const wordsOf = text =>
+  text.normalize('NFC').replace(INVISIBLE, '').replace(DRESSED_UP, letter => letter.normalize('NFKC')).match(/[^\s\p{Cc}]+/gu) ?? []
 
 export const textOf = words => words.map(({ w }) => w).join(' ')
 

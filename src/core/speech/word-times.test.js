@@ -4,6 +4,7 @@ import { spreadOver, tidyTimes, wordsOf } from './word-times'
 
 test('pasted text has the same words as clean text', () => {
   expect(wordsOf('\uFEFF one\u00A0two\r\n\tth\u200Bree\u0000 cafe\u0301 ')).toEqual(['one', 'two', 'three', 'café'])
+  expect(wordsOf('𝐁𝐨𝐥𝐝 ﬁve ｗｉｄｅ ½™')).toEqual(['Bold', 'five', 'wide', '½™'])
   expect(wordsOf('👨‍👩‍👧 <b>"hi"</b>')).toEqual(['👨‍👩‍👧', '<b>"hi"</b>'])
 })
 

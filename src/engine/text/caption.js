@@ -1,3 +1,5 @@
+import { firstPast } from '@core/reel/numbers'
+
 import { layOut } from './layout'
 import { STYLES } from './styles'
 
@@ -6,12 +8,12 @@ const HOLD_MS = 250
 // Clear of the buttons that Instagram and YouTube put down the side.
 const WRAP_PT = 260
 
-const lastBegun = (spans, timeMs) => spans.findLastIndex(({ startMs }) => startMs <= timeMs)
+const lastBegun = (spans, timeMs) => firstPast(spans, ({ startMs }) => startMs > timeMs) - 1
 
 function lineAt ({ captions, clips }, timeMs) {
-  const line = captions?.lines[lastBegun(captions.lines, timeMs)]
+  const line = captions.lines[lastBegun(captions.lines, timeMs)]
   if (!line || timeMs >= line.endMs + HOLD_MS) return null
-  const isHeldOverCut = clips.some(({ startMs }) => line.endMs <= startMs && startMs <= timeMs)
+  const isHeldOverCut = clips[lastBegun(clips, timeMs)].startMs >= line.endMs
   return isHeldOverCut ? null : line
 }
 

@@ -23,6 +23,6 @@ function loadOnce (host, font) {
 
 /** Loads the fonts that the plan's text uses. Cheap to call again. */
 export async function loadFonts (host, { captions, overlays }) {
-  const users = captions?.lines.length > 0 ? [captions, ...overlays] : overlays
+  const users = captions.lines.length > 0 ? [captions, ...overlays] : overlays
   await Promise.all(users.map(({ font }) => loadOnce(host, font)))
 }
