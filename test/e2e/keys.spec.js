@@ -45,9 +45,9 @@ test('a pasted key is tested, masked, kept encrypted across a restart, and delet
   expect(stored.locks).toEqual([false])
   expect([stored.text, await page.content(), ...logged].join()).not.toContain(ai.key.slice(0, -4))
 
-  await app.button('Timing service').click()
+  await page.getByRole('button', { name: 'Timing service' }).click()
   await expect(page.getByLabel('Timing address')).toHaveValue(ai.address)
-  await app.button('Speech service').click()
+  await page.getByRole('button', { name: 'Speech service' }).click()
   await app.button('Delete speech key').click()
   await app.button('Delete').click()
   await expect(page.getByText('Key deleted')).toBeVisible()

@@ -21,9 +21,8 @@ const LANGUAGES = [{ value: 'en', label: 'English' }, { value: 'hinglish', label
 const NoLines = () => (
   <View style={styles.empty}>
     <Label role='heading' kind='heading'>No captions yet</Label>
-    <Label kind='small' colour='muted' style={styles.centred}>
-      Generate writes down what you said, with your speech key. Use my script needs no key: it times your script to your voice on this device.
-    </Label>
+    <Label kind='small' colour='muted' style={styles.centred}>Generate writes down what you said, using your own speech key.</Label>
+    <Label kind='small' colour='muted' style={styles.centred}>Use my script needs no key: it times your script to your voice on this device.</Label>
   </View>
 )
 
@@ -49,7 +48,7 @@ export function Captions ({ rows, track, replacement, onChangeTrack, onReplace, 
       {replacement && (
         <ConfirmSheet
           title='Replace your edits?'
-          message={`New captions will replace the ${formatCount(replacement.editedCount, 'line')} that you corrected.`}
+          message={`New captions will replace ${formatCount(replacement.editedCount, 'line')} that you corrected.`}
           confirmLabel='Replace'
           onConfirm={onReplace}
           onClose={onKeep}
@@ -63,5 +62,5 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingLeft: space.xs, paddingRight: space.l, borderBottomWidth: 1 },
   languages: { alignSelf: 'center' },
   empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.s, paddingHorizontal: space.xl },
-  centred: { textAlign: 'center' }
+  centred: { textAlign: 'center', maxWidth: 280 }
 })

@@ -7,14 +7,15 @@ import { Label } from '@components/label'
 import { ReelPreview } from '@components/reel-preview'
 import { getIsPlaying, getPlayheadMs, previewActions } from '@core/preview'
 import { getTimeline } from '@core/projects'
+import { clamp } from '@core/reel/numbers'
 import { formatDuration } from '@core/utils'
 import { TARGET, space, useTone } from '@styles'
 
 import { rowAt, showRow } from './show-row'
 
-// What the header, the tabs, three lines and the buttons need; the preview has the rest, up to this share of the screen.
+// What the header, the tabs, three lines and the buttons need; the preview has the rest, within these shares of the screen.
 const CONTROLS_HEIGHT = 390
-const MOST_OF_SCREEN = 0.46
+const SHARE_OF_SCREEN = { min: 0.3, max: 0.46 }
 
 function Clock () {
   const playhead = useSelector(state => formatDuration(getPlayheadMs(state)))
@@ -43,7 +44,7 @@ export function Stage ({ rows, wantsCaption }) {
   }, [rows.length > 0, wantsCaption])
 
   return (
-    <View style={[styles.stage, { height: Math.min(height - CONTROLS_HEIGHT, height * MOST_OF_SCREEN) }]}>
+    <View style={[styles.stage, { height: clamp(height - CONTROLS_HEIGHT, height * SHARE_OF_SCREEN.min, height * SHARE_OF_SCREEN.max) }]}>
       <View style={styles.side}>
         <IconButton
           icon={isPlaying ? 'pause' : 'play-arrow'}

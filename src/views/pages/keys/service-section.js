@@ -21,10 +21,10 @@ export function ServiceSection ({ name, isOpen, onToggle, ...form }) {
   const { title, purpose } = WORDING[name]
   return (
     <View style={[styles.section, { borderColor: tone.hairline }]}>
-      <Control label={`${title} service`} accessibilityHint={purpose} aria-expanded={isOpen} onPress={onToggle} style={styles.header}>
+      <Control aria-expanded={isOpen} onPress={onToggle} style={styles.header}>
         <View style={styles.fill}>
           <View style={styles.title}>
-            <Label kind='heading'>{title}</Label>
+            <Label kind='heading'>{title} service</Label>
             <Label kind={saved ? 'time' : 'small'} colour='muted'>{saved?.maskedKey ?? 'No key'}</Label>
           </View>
           <Label kind='small' colour='muted'>{purpose}</Label>
@@ -39,6 +39,6 @@ export function ServiceSection ({ name, isOpen, onToggle, ...form }) {
 const styles = StyleSheet.create({
   section: { borderBottomWidth: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingVertical: space.m },
-  title: { flexDirection: 'row', alignItems: 'baseline', gap: space.s },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.s },
   fill: { flex: 1, gap: 2 }
 })
