@@ -4,9 +4,11 @@ import { clamp } from './numbers'
 export const LEVEL_MS = 10
 
 const QUIETEST_POWER = 1e-10
-const ABOVE_NOISE_DB = 8
+const ABOVE_NOISE_DB = 4
 // Below the first, nothing is a voice; above the second, a steady sound may well be one.
-const VOICE_THRESHOLD_DB = [-65, -35]
+const VOICE_THRESHOLD_DB = [-70, -35]
+// Noise alone crosses the threshold for this long.
+const FLICKER_MS = 20
 const SHORTEST_VOICE_MS = 80
 const LONGEST_BREAK_MS = 200
 
@@ -56,6 +58,7 @@ export function findVoice (levels) {
   const threshold = voiceThreshold(levels)
   const phrases = []
   for (const { startMs, endMs } of findRanges(levels, level => level > threshold)) {
+    if (endMs - startMs <= FLICKER_MS) continue
     const last = phrases[phrases.length - 1]
     const isLong = endMs - startMs >= SHORTEST_VOICE_MS
     if (last && startMs - last.endMs <= LONGEST_BREAK_MS) Object.assign(last, { endMs, isLong: last.isLong || isLong })

@@ -1,18 +1,19 @@
-// Times a known text against a voice, with no speech service and no trained model. docs/sound.md explains the method.
-import { findVoice, LEVEL_MS, measureLevels } from '../reel/levels'
+// Times a known text against a voice, with no speech service. docs/sound.md explains the method.
+import { LEVEL_MS } from '../reel/levels'
 import { clamp } from '../reel/numbers'
 import { describe, SPEECH_RATE } from './aligner/features'
 import { buildGraph } from './aligner/graph'
 import { pronounce } from './aligner/pronounce'
 import { freeRoute, wholeRoute } from './aligner/routes'
-import { scoreAnyVoice, scoreThisVoice } from './aligner/scores'
+import { scoreFrames } from './aligner/scores'
 import { search } from './aligner/search'
 import { spreadOver, tidyTimes, wordsOf } from './word-times'
 
 export { SPEECH_RATE }
 
-const BEAM = { first: 60, later: 40 }
-const REFINEMENTS = 2
+const SHORTEST_SPEECH_FRAMES = 10
+// The opening is aligned once beforehand, to learn the speaker's pace.
+const TRIAL_FRAMES = 2000
 
 /** How slowly this speaker talks, against the usual lengths. A few sounds move it only a little. */
 function measurePace (steps) {
@@ -30,13 +31,13 @@ function timeWords (words, steps) {
 
 function findSpoken (samples, words, whole) {
   const features = describe(samples)
-  let graph = buildGraph(words, 1)
-  let steps = search(graph, scoreAnyVoice(features), features.change, whole ? wholeRoute(graph) : freeRoute(graph, features), BEAM.first)
-  for (let pass = 0; pass < REFINEMENTS; pass++) {
-    graph = buildGraph(words, measurePace(steps))
-    steps = search(graph, scoreThisVoice(features, steps), features.change, whole ? wholeRoute(graph) : freeRoute(graph, features), BEAM.later)
+  if (features.isHeard.filter(Boolean).length < SHORTEST_SPEECH_FRAMES) return []
+  const scores = scoreFrames(features)
+  const follow = (pace, frames) => {
+    const graph = buildGraph(words, pace)
+    return search(graph, scores, { ...features, change: features.change.subarray(0, frames) }, whole ? wholeRoute(graph) : freeRoute(graph, features))
   }
-  return timeWords(words, steps)
+  return timeWords(words, follow(measurePace(follow(1, TRIAL_FRAMES))))
 }
 
 /** Gives the words that were not found the time between their neighbours. */
@@ -53,15 +54,14 @@ function fillIn (texts, found, lengthMs) {
 /**
  * `samples` is mono sound at 16 kHz. Gives `[{ w, startMs, endMs, index }]` for the words that were spoken, where `index`
  * is the word's place in `wordsOf(text)`. The take may cover any part of the text, leave some out, and hold other speech.
- * With `whole`, the text is known to be what was said, and every word is returned.
+ * With `whole`, the text is known to be what was said, and every word is returned. With no voice, none is.
  */
 export function alignWords (samples, text, { whole = false } = {}) {
   if (!ArrayBuffer.isView(samples) || typeof text !== 'string') throw new TypeError('Aligning needs a Float32Array of samples and a text.')
   const texts = wordsOf(text)
   const sayable = pronounce(texts).map((sounds, index) => ({ w: texts[index], index, sounds })).filter(({ sounds }) => sounds !== '')
-  const hasVoice = findVoice(measureLevels(samples, SPEECH_RATE)).length > 0
-  const found = hasVoice && sayable.length > 0 ? findSpoken(samples, sayable, whole).map(({ sounds, ...word }) => word) : []
-  return whole ? fillIn(texts, found, Math.floor(samples.length * 1000 / SPEECH_RATE)) : found
+  const found = sayable.length > 0 ? findSpoken(samples, sayable, whole).map(({ sounds, ...word }) => word) : []
+  return whole && found.length > 0 ? fillIn(texts, found, Math.floor(samples.length * 1000 / SPEECH_RATE)) : found
 }
 
 /** `[{ w, startMs, endMs }]` for the words of `text` that are spoken in `samples`, a 16 kHz Float32Array. */

@@ -6,9 +6,12 @@ import { spell } from './hinglish/spell'
 const WORD = /[\u0900-\u0963\u0971-\u097F](?:[\u0900-\u0963\u0971-\u097F]|\p{Cf})*/gu
 const DIGIT = /[०-९]/g
 const FULL_STOP = /[।॥॰]/g
+// Past this it is no word of either language, and searching it for one would be slow.
+const LONGEST_WORD = 30
 
 function romanizeWord (written) {
   const word = written.replace(/\p{Cf}/gu, '').normalize('NFC')
+  if (word.length > LONGEST_WORD) return spell(word)
   return findKnown(word) ?? readInitials(word) ?? guessEnglish(word) ?? spell(word)
 }
 

@@ -1,12 +1,12 @@
 // Voice cleanup: tone filters, then one gain curve per recording that both compresses it and sets its loudness.
 // The curve comes from levels measured at decoding, so any stretch can be cleaned without playing up to it.
+import { applyFilters, bell, cutBelow, K_WEIGHTING } from '@core/reel/filters'
 import { findVoice, LEVEL_MS, measureLevels, toDb } from '@core/reel/levels'
 
-import { applyFilters, bell, highPass, K_WEIGHTING } from './filters'
 import { applyGains, easeDips, RATE, toGain, toSamples } from './samples'
 
-// A fourth-order Butterworth cut below 80 Hz, and a lift where consonants are heard.
-const TONE = [highPass(80, 0.541), highPass(80, 1.307), bell(3500, 0.8, 4)]
+// A rumble cut, and a lift where consonants are heard.
+const TONE = [...cutBelow(80 / RATE), bell(3500 / RATE, 0.8, 4)]
 const SETTLE = toSamples(100)
 
 // The same sound in both channels measures 3 LU above one.
@@ -32,9 +32,9 @@ function loudness (levels) {
   return toDb(mean(blocks.filter(power => power >= gate))) - 0.691
 }
 
-function gainCurve ({ plain, toned }) {
+function gainCurve ({ toned }) {
   // Raising a recording with no voice in it would only raise its noise.
-  if (findVoice(plain).length === 0) return [1]
+  if (findVoice(toned).length === 0) return [1]
   const knee = loudness(toned) - KNEE_BELOW_LOUDNESS_DB
   const squeeze = easeDips(toned.map(db => Math.min(0, knee - db) * (1 - 1 / RATIO)), ATTACK_DB_PER_LEVEL, RELEASE_DB_PER_LEVEL)
   const makeUp = Math.min(MOST_GAIN_DB, TARGET_LUFS - loudness(toned.map((db, at) => db + squeeze[at])))

@@ -15,7 +15,7 @@ async function * openEach (host, takes, { progress, signal }) {
   for (const [index, take] of takes.entries()) {
     signal.throwIfAborted()
     const sound = await openSound(host, take, signal)
-    yield { id: take.id, sound, levels: (await sound.readLevels()).plain }
+    yield { id: take.id, sound, levels: await sound.readLevels() }
     progress((index + 1) / takes.length)
   }
 }
@@ -23,7 +23,7 @@ async function * openEach (host, takes, { progress, signal }) {
 /** Makes the sound file. `voiceEndMs` is 0 when nobody speaks. */
 export async function decodeSound (host, take, { signal }) {
   const sound = await openSound(host, take, signal)
-  const voiced = findVoice((await sound.readLevels()).plain)
+  const voiced = findVoice((await sound.readLevels()).toned)
   return { durationMs: toMs(sound.length), voiceEndMs: voiced[voiced.length - 1]?.endMs ?? 0 }
 }
 
@@ -36,7 +36,7 @@ export async function speechWav (host, { takes, path }, job) {
   let durationMs = 0
   if (await host.exists(path)) await host.remove(path)
   for await (const { id, sound, levels } of openEach(host, takes, job)) {
-    const voiced = findVoice(levels)
+    const voiced = findVoice(levels.toned)
     if (voiced.length === 0) continue
     const gapMs = placed.length > 0 ? GAP_MS : 0
     const lengthMs = Math.floor(toMs(sound.length))

@@ -39,7 +39,7 @@ const ENGLISH = readRules(`
 `)
 
 const HINDI = readRules(`
-  aa:A a$:a ai:e au:o ee:i oo:u ei:e a:@ i$:i i:I e:e o:o u:u (?<=ai|ei|oo|o|aa)n$: c?chh?:tS [ptk]+h:t [bdg]+h:d jh:dS v:w
+  aa:A a$:a ai:e au:o ee:i oo:u ei:e a:@ i$:i i:I e:e o:o u:u (?<=ai|ei|oo|o|aa)n$: c?chh?:tS [ptk]+h:tx [bdg]+h:d jh:dS v:w
   ${CONSONANTS}
 `)
 
@@ -51,6 +51,11 @@ function applyRules (rules, word) {
     at = pattern.lastIndex
   }
   return sounds
+}
+
+function sayEnglish (word) {
+  if (Object.hasOwn(IRREGULAR, word)) return IRREGULAR[word]
+  return /[aeiouy]/.test(word) ? applyRules(ENGLISH, word) : [...word].map(letter => LETTER_NAMES[letter]).join('')
 }
 
 const HINDI_MARKERS = /^(hai|hain|ho|hoon|ka|ki|ke|ko|se|mein|aur|nahi|nahin|aap|aapko|ye|yeh|kya|bhi|toh|ek|kar|karo|aaj|tha|hum|haan|bahut|liye|mera|mere)$/
@@ -69,8 +74,8 @@ export function pronounce (words) {
   function say (written) {
     const part = written.toLowerCase()
     if (isHinglish && !NUMBER_WORD.test(written) && /[aeiou]/.test(part) && (part.length < 4 || !isEnglish(part))) return applyRules(HINDI, part)
-    if (Object.hasOwn(IRREGULAR, part)) return IRREGULAR[part]
-    return /[aeiouy]/.test(part) ? applyRules(ENGLISH, part) : [...part].map(letter => LETTER_NAMES[letter]).join('')
+    // In English, a stop that opens into a vowel has a puff of air.
+    return sayEnglish(part).replace(/(?<!s)t(?=[aAeIiou@Rrlwy])/g, 'tx')
   }
   return parts.map(pieces => pieces.map(say).join(''))
 }

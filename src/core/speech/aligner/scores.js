@@ -1,69 +1,67 @@
-// How well each frame fits each kind of sound, as log-likelihoods: `scores[sound][frame]`.
-import { SILENCE, SOUNDS } from './sounds'
+// How well each frame fits each kind of sound. A sound is expected as it would be heard in this recording, mixed
+// with the room's noise, so a band that is drowned says nothing either way.
+import { toDb } from '../../reel/levels'
+import { AD_LIB, SILENCE, SOUNDS } from './sounds'
 
-// Cues overlap and so do frames, so taken at face value they would count the same evidence many times.
-const CUE_WEIGHT = 0.4
-const TIMBRE_WEIGHT = 0.25
-// No frame may rule a sound out, since the spelling is a guess and rooms are noisy.
-const LEAST_CHANCE = 0.03
-const AD_LIB_COST = 0.1
-// A sound needs about this many frames before its own timbre is trusted over that of the recording at large.
-const PRIOR_FRAMES = 10
+// A sound may be louder or softer as a whole, and is tried at each of these gains. The likeliest follows the speaker's effort.
+const GAINS_DB = [0, -4, 4, -8, 8, -12, -16]
+const GAIN_SPREAD_DB = 4
+const EFFORT_SHARE = 0.7
+const SPEECH_SPREAD_DB = 6
+const NOISE_SPREAD_DB = 2
+// Neighbouring bands and frames say much the same, so at face value their evidence would be counted many times.
+const WEIGHT = 0.35
+// No frame may rule a sound out, since spelling is a poor guide and rooms have other sounds.
+const LEAST_CHANCE = 0.15
+// An ad-lib scores part of the best sound's score: less than the right words would, and more than the wrong ones.
+const AD_LIB_SHARE = 0.5
+const AD_LIB_FRAME_COST = 0.1
+// Keeps soft words from being taken for a pause.
+const HEARD_PAUSE_COST = 0.4
 
-function addBell (scores, values, mean, spread, weight) {
-  const steepness = weight / (2 * spread * spread)
-  const offset = weight * Math.log(spread)
-  for (let frame = 0; frame < scores.length; frame++) scores[frame] -= (values[frame] - mean) ** 2 * steepness + offset
+const toPower = db => 10 ** (db / 10)
+
+/** For each shape and gain: the expected level in each band, and how steeply the likelihood falls away from it. */
+const expectSound = ({ shapes }, noise) => shapes.flatMap(levels => GAINS_DB.map((gain, gainIndex) => {
+  const mean = Float64Array.from(levels, (level, band) => toDb(toPower(level + gain) + toPower(noise[band])))
+  const spread = mean.map((level, band) => NOISE_SPREAD_DB + (SPEECH_SPREAD_DB - NOISE_SPREAD_DB) * Math.sqrt(toPower(levels[band] + gain - level)))
+  return { gainIndex, mean, steepness: spread.map(db => 0.5 / db ** 2), offset: spread.reduce((sum, db) => sum + Math.log(db), 0) }
+}))
+
+/** Minus the log-likelihood of the levels that were heard, for the version that suits them best. */
+function misfit (heard, gainCosts, versions) {
+  let least = Infinity
+  for (let at = 0; at < versions.length; at++) {
+    const { gainIndex, mean, steepness, offset } = versions[at]
+    let cost = gainCosts[gainIndex] + offset
+    for (let band = 0; band < heard.length && cost < least; band++) cost += (heard[band] - mean[band]) * (heard[band] - mean[band]) * steepness[band]
+    if (cost < least) least = cost
+  }
+  return least
 }
 
-/** Makes the scores relative to the average sound, so that paths through different words compare fairly, and adds AD_LIB's. */
-function normalise (raw) {
+/** `scores[sound][frame]`: log-likelihoods against the average sound, so that paths through different words compare fairly. */
+export function scoreFrames ({ levels, effort, scenes, isHeard }) {
   const { exp, log, max } = Math
-  const count = raw[0].length
-  const scores = [...raw, null].map(() => new Float32Array(count))
-  const chances = new Float64Array(raw.length)
-  for (let frame = 0; frame < count; frame++) {
-    let best = -Infinity
-    let sum = 0
-    for (let sound = 0; sound < raw.length; sound++) best = max(best, raw[sound][frame])
-    for (let sound = 0; sound < raw.length; sound++) sum += chances[sound] = exp(raw[sound][frame] - best)
-    for (let sound = 0; sound < raw.length; sound++) scores[sound][frame] = log(chances[sound] * raw.length / sum + LEAST_CHANCE)
-    scores[raw.length][frame] = log((1 - chances[SILENCE] / sum) + LEAST_CHANCE) - AD_LIB_COST
+  const scores = Array.from({ length: AD_LIB + 1 }, () => new Float32Array(effort.length))
+  const heard = new Float64Array(levels.length)
+  const gainCosts = new Float64Array(GAINS_DB.length)
+  const chances = new Float64Array(SOUNDS.length)
+  for (const { start, end, noise } of scenes) {
+    const expected = SOUNDS.map(sound => expectSound(sound, noise))
+    for (let frame = start; frame < end; frame++) {
+      for (let band = 0; band < heard.length; band++) heard[band] = levels[band][frame]
+      for (let gain = 0; gain < gainCosts.length; gain++) gainCosts[gain] = ((GAINS_DB[gain] - EFFORT_SHARE * effort[frame]) / GAIN_SPREAD_DB) ** 2 / 2
+      let sum = 0
+      for (let sound = 0; sound < chances.length; sound++) sum += chances[sound] = exp(-WEIGHT * misfit(heard, gainCosts, expected[sound])) + 1e-300
+      let bestSpoken = -Infinity
+      for (let sound = 0; sound < chances.length; sound++) {
+        scores[sound][frame] = log(chances[sound] * chances.length / sum + LEAST_CHANCE)
+        if (sound !== SILENCE) bestSpoken = max(bestSpoken, scores[sound][frame])
+      }
+      scores[AD_LIB][frame] = AD_LIB_SHARE * bestSpoken - AD_LIB_FRAME_COST
+      scores[SILENCE][frame] -= HEARD_PAUSE_COST * isHeard[frame]
+    }
   }
   return scores
-}
-
-function scoreCues ({ count, cues }) {
-  return SOUNDS.map(sound => {
-    const scores = new Float32Array(count)
-    cues.forEach((values, cue) => addBell(scores, values, sound.cues[cue], sound.spreads[cue], CUE_WEIGHT))
-    return scores
-  })
-}
-
-/** Scores by the table alone, which suits any voice a little. */
-export const scoreAnyVoice = features => normalise(scoreCues(features))
-
-/** Learns how this voice makes each sound from an earlier alignment, and scores by that as well. */
-export function scoreThisVoice (features, steps) {
-  const raw = scoreCues(features)
-  const known = steps.filter(({ state }) => state.sound < SOUNDS.length)
-  for (const values of features.timbre) {
-    const totals = SOUNDS.map(() => ({ frames: 0, sum: 0, squares: 0 }))
-    for (const { state, start, end } of known) {
-      const total = totals[state.sound]
-      for (let frame = start; frame < end; frame++) {
-        total.frames++
-        total.sum += values[frame]
-        total.squares += values[frame] ** 2
-      }
-    }
-    const over = (sounds, read) => sounds.reduce((sum, total) => sum + read(total), 0) / (sounds.reduce((sum, { frames }) => sum + frames, 0) || 1)
-    const spoken = totals.filter((_, sound) => sound !== SILENCE)
-    const overall = over(spoken, ({ sum }) => sum)
-    const spread = Math.sqrt(over(spoken, ({ frames, sum, squares }) => squares - sum * sum / (frames || 1)) + 0.1)
-    totals.forEach(({ frames, sum }, sound) =>
-      addBell(raw[sound], values, (sum + PRIOR_FRAMES * overall) / (frames + PRIOR_FRAMES), spread, TIMBRE_WEIGHT))
-  }
-  return normalise(raw)
 }

@@ -1,14 +1,45 @@
-// Finds the likeliest path through the graph: a Viterbi search with explicit lengths. Only paths near the
+// Finds the likeliest path through the graph: a Viterbi search with explicit lengths. Only the states near the
 // best are kept, so time grows with the recording's length and not with its product with the text's.
 import { percentile } from '../../reel/levels'
 
-const MOST_PATHS = 30000
-const CHANGE_WEIGHT = 1
+const BEAM = 70
+// At first every word is a candidate. Once some speech has been heard, few are.
+const MOST_STATES = { opening: 12000, later: 700 }
+const OPENING_FRAMES = 100
+const CHANGE_WEIGHT = 0.6
+// A path this far behind an older one in the same state will not catch up by having a better length.
+const HOPELESS = 8
 
 function runningTotals (scores) {
   const totals = new Float64Array(scores.length + 1)
   for (let frame = 0; frame < scores.length; frame++) totals[frame + 1] = totals[frame] + scores[frame]
   return totals
+}
+
+/**
+ * A slot holds the paths that are in one state, oldest first. A path is `{ state, start, base, before }`, and its score
+ * at a frame is `base` plus the running total of the state's sound.
+ */
+const createSlot = (state, totals) =>
+  ({ state, totals, paths: [], isActive: false, score: -Infinity, exit: -Infinity, leaver: null, offer: -Infinity, offerFrom: null })
+
+/** Finds the best path to leave the state now. An older path that is already worse can only get worse, and is dropped. */
+function review (slot, frame) {
+  const { paths, state: { lengthCosts } } = slot
+  let exit = -Infinity
+  let score = -Infinity
+  let first = paths.length
+  for (let at = paths.length - 1; at >= 0; at--) {
+    const path = paths[at]
+    const leaving = lengthCosts === null ? path.base : path.base - lengthCosts[frame - path.start]
+    if (!(leaving > exit)) continue
+    exit = leaving
+    if (path.base > score) score = path.base
+    paths[--first] = slot.leaver = path
+  }
+  for (; first > 0; first--) paths.shift()
+  slot.exit = exit + slot.totals[frame]
+  slot.score = score + slot.totals[frame]
 }
 
 function traceBack (path, count) {
@@ -17,67 +48,70 @@ function traceBack (path, count) {
   return steps.reverse()
 }
 
+function findFloor (active, most) {
+  let best = -Infinity
+  for (let at = 0; at < active.length; at++) if (active[at].score > best) best = active[at].score
+  if (active.length <= most) return best - BEAM
+  const sample = Array.from({ length: 100 }, (_, at) => active[Math.floor(at * active.length / 100)].score - best)
+  return best + Math.max(-BEAM, percentile(sample, 1 - most / active.length))
+}
+
 /**
  * Gives the path as `[{ state, start, end }]`, in frames. `route` says where it may start, leap and stop:
  * `starts` and `leaps(frame, state)` are lists of `{ to, cost }`, and `endCost(state)` is a number.
  */
-export function search ({ states }, scores, change, route, beam) {
-  const count = change.length
+export function search ({ states }, scores, { change, isHeard }, route) {
   const totals = scores.map(runningTotals)
-  // The best way into each state at this frame.
-  const offerScore = new Float64Array(states.length).fill(-Infinity)
-  const offerFrom = states.map(() => null)
-  const offered = []
+  const slots = states.map(state => createSlot(state, totals[state.sound]))
+  const active = []
 
-  function offer (state, score, from) {
-    if (score <= offerScore[state.id]) return
-    if (offerScore[state.id] === -Infinity) offered.push(state)
-    offerScore[state.id] = score
-    offerFrom[state.id] = from
+  function follow (links, score, from, floor) {
+    for (let at = 0; at < links.length; at++) {
+      const slot = slots[links[at].to.id]
+      const offer = score - links[at].cost
+      if (offer < floor || offer <= slot.offer) continue
+      slot.offer = offer
+      slot.offerFrom = from
+      if (!slot.isActive) slot.isActive = active.push(slot) > 0
+    }
   }
 
-  // A path is its last state and the frame at which it entered. `base` plus the running total is its score so far.
-  const paths = []
-  const scoreAt = (path, frame) => path.base + path.totals[frame]
-  const exitScore = (path, frame) => scoreAt(path, frame) - (path.state.lengthCosts?.[frame - path.start] ?? 0)
-  for (const { to, cost } of route.starts) offer(to, -cost, null)
-
-  let floor = -Infinity
-  for (let frame = 0; frame < count; frame++) {
+  function spread (frame, floor) {
     const boundary = CHANGE_WEIGHT * (change[frame] - 1)
-    let kept = 0
-    let best = -Infinity
-    let bestWaiting = null
-    for (let at = 0; at < paths.length; at++) {
-      const path = paths[at]
-      const { state } = path
-      const score = scoreAt(path, frame)
-      if (score < floor) continue
-      const exit = exitScore(path, frame) + boundary
-      if (exit > floor) for (let link = 0; link < state.next.length; link++) offer(state.next[link].to, exit - state.next[link].cost, path)
-      if (state.lengthCosts === null) {
-        offer(state, score, path)
-        if (bestWaiting === null || score > scoreAt(bestWaiting, frame)) bestWaiting = path
-      } else if (frame - path.start + 1 < state.lengthCosts.length) {
-        paths[kept++] = path
-      }
+    let waiting = null
+    for (let at = active.length - 1; at >= 0; at--) {
+      const slot = active[at]
+      follow(slot.state.next, slot.exit + boundary, slot.leaver, floor)
+      if (slot.state.word < 0 && (waiting === null || slot.exit > waiting.exit)) waiting = slot
     }
-    paths.length = kept
-    if (bestWaiting) for (const { to, cost } of route.leaps(frame, bestWaiting.state)) offer(to, scoreAt(bestWaiting, frame) - cost, bestWaiting)
-
-    while (offered.length > 0) {
-      const state = offered.pop()
-      const before = offerFrom[state.id]
-      const own = totals[state.sound]
-      paths.push(before?.state === state && scoreAt(before, frame) === offerScore[state.id] ? before : { state, start: frame, totals: own, base: offerScore[state.id] - own[frame], before })
-      offerScore[state.id] = -Infinity
-      offerFrom[state.id] = null
-    }
-    for (let at = 0; at < paths.length; at++) best = Math.max(best, scoreAt(paths[at], frame + 1))
-    floor = best - beam
-    if (paths.length > MOST_PATHS) floor = Math.max(floor, percentile(paths.filter((_, at) => at % 50 === 0).map(path => scoreAt(path, frame + 1)), 1 - MOST_PATHS / paths.length))
+    if (waiting) follow(route.leaps(frame, waiting.state), waiting.exit, waiting.leaver, -Infinity)
   }
 
-  const finalScore = path => exitScore(path, count) - route.endCost(path.state)
-  return traceBack(paths.reduce((best, path) => finalScore(path) > finalScore(best) ? path : best), count)
+  function advance (frame, floor) {
+    let kept = 0
+    for (let at = 0; at < active.length; at++) {
+      const slot = active[at]
+      if (slot.score < floor) slot.paths.length = 0
+      if (slot.offer > (slot.paths.length > 0 ? slot.exit - HOPELESS : -Infinity)) {
+        slot.paths.push({ state: slot.state, start: frame, base: slot.offer - slot.totals[frame], before: slot.offerFrom })
+      }
+      slot.offer = -Infinity
+      review(slot, frame + 1)
+      slot.isActive = slot.paths.length > 0
+      if (slot.isActive) active[kept++] = slot
+      else slot.leaver = slot.offerFrom = null
+    }
+    active.length = kept
+  }
+
+  follow(route.starts, 0, null, -Infinity)
+  advance(0, -Infinity)
+  for (let frame = 1, heard = 0; frame < change.length; heard += isHeard[frame++]) {
+    const floor = findFloor(active, MOST_STATES.later + MOST_STATES.opening * Math.exp(-heard / OPENING_FRAMES))
+    spread(frame, floor)
+    advance(frame, floor)
+  }
+
+  const finalScore = slot => slot.exit - route.endCost(slot.state)
+  return traceBack(active.reduce((best, slot) => finalScore(slot) > finalScore(best) ? slot : best).leaver, change.length)
 }

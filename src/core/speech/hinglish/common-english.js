@@ -63,7 +63,7 @@ export const COMMON_ENGLISH = `
   क्रिकेट:cricket फुटबॉल:football हॉकी:hockey टेनिस:tennis मैच:match बॉल:ball बैट:bat विकेट:wicket स्कोर:score स्पोर्ट:sport लीग:league रेस:race
   टूर्नामेंट:tournament चैंपियन:champion ट्रॉफी:trophy मेडल:medal ओलंपिक:olympic राउंड:round ग्राउंड:ground फील्ड:field ट्रैक:track रैंक:rank
   वाटर:water एयर:air फायर:fire गैस:gas पेट्रोल:petrol डीजल:diesel आइस:ice मिल्क:milk राइस:rice फ्रूट:fruit सूप:soup पाउडर:powder वाइन:wine बीयर:beer
-  नेचर:nature स्पेस:space स्काई:sky मून:moon सोलर:solar रिवर:river लेक:lake हिल:hill वैली:valley फॉरेस्ट:forest ट्री:tree प्लांट:plant
+  नेचर:nature स्पेस:space स्काई:sky मून:moon सोलर:solar रिवर:river लेक:lake वैली:valley फॉरेस्ट:forest ट्री:tree प्लांट:plant
   फ्लावर:flower डॉग:dog कैट:cat टाइगर:tiger एनिमल:animal स्टील:steel मेटल:metal आयरन:iron प्लास्टिक:plastic कॉटन:cotton सिल्क:silk डायमंड:diamond
   कार्बन:carbon ऑक्सीजन:oxygen हाइड्रोजन:hydrogen कैल्शियम:calcium एसिड:acid केमिकल:chemical फाइबर:fiber मटेरियल,मटीरियल:material
   हार्ट:heart ब्रेन:brain माइंड:mind ब्लड:blood हेड:head हैंड:hand लिवर:liver किडनी:kidney कैंसर:cancer वायरस:virus कोरोना:corona कोविड:covid
@@ -81,4 +81,17 @@ export const COMMON_ENGLISH = `
   एंट्री:entry एरर:error अलर्ट:alert इमरजेंसी:emergency एक्सीडेंट:accident सेफ्टी:safety फ्रॉड:fraud स्कैम:scam एडवाइस:advice गाइड:guide सेंस:sense
   मैजिक:magic थीम:theme टोन:tone टास्क:task ड्यूटी:duty सीट:seat बोर्ड:board पैनल:panel स्विच:switch वायर:wire पाइप:pipe पंप:pump रिमोट:remote
   किंग:king क्वीन:queen मास्टर:master गॉड:god वॉर:war साइन:sign नेम:name थिंग:thing समथिंग:something एवरीथिंग:everything सेल्फ:self प्लस:plus माइनस:minus
+  मेन:main ऑनेस्ट:honest फाइन:fine फाइनली:finally क्रेजी:crazy लकी:lucky लेजी:lazy हैवी,हेवी:heavy लाउड:loud ब्राइट:bright टाइट:tight प्योर:pure रिच:rich स्वीट:sweet
+  यंग:young अर्ली:early सून:soon मेबी:maybe ऑल्सो:also एनीवे:anyway ऑलमोस्ट:almost ओवरऑल:overall टुगेदर:together बिहाइंड:behind विदाउट:without
+  वेल:well टुमॉरो:tomorrow सिंपली:simply प्रोबेबली:probably एब्सोल्यूटली:absolutely ऑटोमैटिकली:automatically इंस्टेंट:instant
+  इफेक्टिव:effective अट्रैक्टिव:attractive कॉन्फिडेंट:confident नर्वस:nervous एक्साइटिंग:exciting प्रैक्टिकल:practical स्पेसिफिक:specific रैंडम:random
+  मल्टीपल:multiple सिमिलर:similar रिलेटेड:related स्टैंडर्ड:standard अल्टीमेट:ultimate आर्टिफिशियल:artificial इंटेलिजेंस:intelligence
+  अंडरस्टैंड:understand रिमेंबर:remember इमेजिन:imagine रियलाइज:realize एक्सपेक्ट:expect अचीव:achieve मेंटेन:maintain प्रोवाइड:provide अलाउ:allow
+  इनेबल:enable डिसेबल:disable एक्टिवेट:activate कस्टमाइज:customize एंटर:enter ड्रैग:drag रिप्लेस:replace रिड्यूस:reduce प्रोटेक्ट:protect
+  रिकवर:recover प्रिपेयर:prepare सेलिब्रेट:celebrate इंप्रेस:impress अट्रैक्ट:attract रिएक्ट:react एग्री:agree प्रॉमिस:promise
+  स्ट्रगल:struggle एफर्ट:effort पेशेंस:patience प्रोग्रेस:progress इंपैक्ट:impact फेलियर:failure अपॉर्चुनिटी:opportunity प्रायोरिटी:priority
+  रियलिटी:reality रिस्पेक्ट:respect एटीट्यूड:attitude एंग्जायटी:anxiety फ्रीडम:freedom फन:fun एडवेंचर:adventure वेकेशन:vacation रिजॉर्ट:resort
+  स्ट्रक्चर:structure एलिमेंट:element फैक्टर:factor ऑब्जेक्ट:object क्वांटिटी:quantity वैरायटी:variety कॉम्बिनेशन:combination कंपैरिजन:comparison
+  इंट्रोडक्शन:introduction कन्वर्सेशन:conversation प्रेजेंटेशन:presentation सजेशन:suggestion कन्फ्यूजन:confusion परमिशन:permission डायरेक्शन:direction
+  जनरेशन:generation एनवायरनमेंट:environment टेंपरेचर:temperature डिस्टेंस:distance रेफरेंस:reference डेडलाइन:deadline रिसोर्स:resource एक्सपेरिमेंट:experiment
 `

@@ -48,4 +48,19 @@ export const CREATOR_WORDS = `
   चॉकलेट:chocolate पिज्जा:pizza बर्गर:burger सैंडविच:sandwich चिकन:chicken बटर:butter ब्रेड:bread सॉस:sauce ऑयल,ऑइल:oil शुगर:sugar मिक्स:mix
   फ्राई:fry कुक:cook ओवन:oven फ्रिज:fridge आइसक्रीम:icecream फ्लेवर:flavour रेस्टोरेंट,रेस्टोरेन्ट:restaurant कैफे:cafe डिश:dish स्पाइसी:spicy
   ट्रैवल,ट्रेवल:travel ट्रिप:trip टूर:tour होटल:hotel फ्लाइट:flight टिकट:ticket एयरपोर्ट:airport लोकेशन:location जर्नी:journey वीजा:visa पासपोर्ट:passport
+  कट:cut ब्लर:blur स्टेबल:stable रीसेट,रिसेट:reset वेबिनार:webinar हेडलाइन:headline इम्प्रेशन:impression रिटेंशन:retention ऑप्टिमाइज:optimize
+  कंसिस्टेंट:consistent डिसिप्लिन:discipline प्रोडक्टिविटी:productivity प्रोडक्टिव:productive गोल्स:goals ओपिनियन:opinion वर्थ:worth
+  एक्सपेंसिव:expensive अफोर्डेबल:affordable क्रिस्पी:crispy ऑयली:oily हाइड्रेट:hydrate पिंपल:pimple एक्ने:acne टोनर:toner क्लींजर:cleanser
+  कंडीशनर:conditioner परफ्यूम:perfume मास्क:mask स्क्रब:scrub शेड:shade टेक्सचर,टेक्स्चर:texture इंग्रीडिएंट,इनग्रेडिएंट:ingredient वेज:veg स्मूदी:smoothie
+  पास्ता:pasta नूडल:noodle मैगी:maggi बिस्किट:biscuit ग्रेवी:gravy कार्डियो:cardio सप्लीमेंट:supplement ट्रेनर:trainer स्ट्रेंथ:strength
+  पोर्ट्रेट:portrait लैंडस्केप:landscape वर्टिकल:vertical हॉरिजॉन्टल:horizontal सिनेमैटिक:cinematic मोशन:motion एक्सपोजर:exposure शटर:shutter
+  कंट्रास्ट:contrast सैचुरेशन:saturation शैडो:shadow शार्प:sharp फ्लैश:flash गिंबल:gimbal ड्रोन:drone सेंसर:sensor पिक्सल,पिक्सेल:pixel
+  मेगापिक्सल:megapixel वाइड:wide अल्ट्रा:ultra मैनुअल:manual फुटेज:footage रेशियो:ratio फॉर्मेट:format लेआउट:layout बैनर:banner
+  पोस्टर:poster ओवरले:overlay स्प्लिट:split मर्ज:merge रेंडर:render प्रीव्यू:preview सिंक:sync बीट:beat लूप:loop रीमिक्स:remix म्यूट:mute
+  कॉपीराइट:copyright वॉटरमार्क:watermark डैशबोर्ड:dashboard कैरोसेल:carousel पिन:pin ट्वीट:tweet इनबॉक्स:inbox हेटर:hater ट्रोल:troll
+  प्रैंक:prank रोस्ट:roast एंटरटेनमेंट:entertainment रिलेटेबल:relatable एंगेज:engage इंस्पायर:inspire इंस्पिरेशन:inspiration मोटिवेट:motivate
+  एफिलिएट:affiliate रेवेन्यू:revenue कैंपेन:campaign पेड:paid ट्रायल:trial डेमो:demo मेंटर:mentor वर्कशॉप:workshop इंटर्नशिप:internship
+  पोर्टफोलियो:portfolio रिज्यूमे:resume प्रॉम्प्ट:prompt डेवलपर:developer क्लाउड:cloud बैकअप:backup वॉलेट:wallet क्रिप्टो:crypto बिटकॉइन:bitcoin
+  डिपॉजिट:deposit इक्विटी:equity पैसिव:passive वेल्थ:wealth रिटायरमेंट:retirement रेंट:rent कार्ट:cart कॉम्बो:combo लग्जरी:luxury
+  वनप्लस:oneplus रेडमी:redmi स्पॉटिफाई:spotify जोमैटो:zomato स्विगी:swiggy मिंत्रा:myntra क्रोम:chrome एडोब:adobe इनशॉट:inshot
 `

@@ -14,12 +14,15 @@ const NEVER_HINDI = /एफ|एच|एल|एम|एन|एस|क्यू|ए�
 export function readInitials (word) {
   const plain = word.replace(/़/g, '')
   const names = plain.match(LETTER) ?? []
-  const isInitials = names.join('') === plain && names.length >= (NEVER_HINDI.test(plain) ? 2 : 3) && plain.length <= 24
+  const isInitials = names.join('') === plain && names.length >= (NEVER_HINDI.test(plain) ? 2 : 3)
   return isInitials ? names.map(name => LETTERS[name]).join('').toUpperCase() : undefined
 }
 
 // Sounds, clusters and endings that Hindi has only in borrowed words.
-const LOOKS_ENGLISH = /[ॉऑ]|^स्[टप]ी?[^ृरष]|स्ट|[टड]्[रस]|[कपलनरफ]्ट|[कफबगप]्ल|फ्र|[लर]्ड|[कपलनरमगफ]्स$|क्स|क्श|..िंग$|.ेशन$|मेंट$|..िटी$|िज़?्म$|.टिव$|[ाआ]इ[टडजसनलमकवपफ]/
+const LOOKS_ENGLISH = new RegExp([
+  '[ॉऑ]', 'स्ट', '(?<!ष्)[टड]्[रस]', '[कप]्ट', '^[कफबप]्ल', '^फ्र', '[लर]्ड', '[कपलनरमगफ]्स$', '[ेैिए]क्स', 'क्शन',
+  '..िंग$', '.ेशन$', 'मेंट$', '..िटी$', 'िज़?्म$', '.टिव$', '[ाआ]इ[टडजसमकवपफ]', 'ाइ[लन]$'
+].join('|'))
 
 // In order: each works on the result of those before it.
 const RESPELLINGS = [
@@ -27,8 +30,8 @@ const RESPELLINGS = [
   [/eshan(?=s?$|al)/, 'ation'], [/kshan(?=s?$|al)/, 'ction'], [/shan(?=s?$|al)/, 'tion'], [/shal$/, 'tial'],
   [/i[jz]m$/, 'ism'], [/loji$/, 'logy'], [/grafi$/, 'graphy'], [/tiv$/, 'tive'], [/ti?kal$/, 'tical'], [/([ae])bal$/, 'able'],
   [/iyam$/, 'ium'], [/iyan$/, 'ian'], [/iya$/, 'ia'], [/iyal$/, 'ial'], [/char$/, 'ture'], [/ens$/, 'ence'], [/nes$/, 'ness'], [/les$/, 'less'],
-  [/([^aeiou])ar(s?)$/, '$1er$2'], [/([^aeiou])i$/, '$1y'], [/ij$/, 'ies'], [/aun/g, 'oun'], [/aut/g, 'out'],
-  [/^eks/, 'ex'], [/ks(?=.)/g, 'x'], [/kv|kw/g, 'qu'], [/([^aeiou])yu/g, '$1u'],
+  [/([^aeiou])ar(s?)$/, '$1er$2'], [/([^aeiou])i$/, '$1y'], [/ij$/, 'ies'], [/^kan(?=[^aeiou])/, 'con'], [/^kam(?=[pb])/, 'com'], [/aun/g, 'oun'], [/aut/g, 'out'],
+  [/^eksa?(?=[ptk])|^eks/, 'ex'], [/ks(?=.)/g, 'x'], [/kv|kw/g, 'qu'], [/([^aeiou])yu/g, '$1u'],
   [/k(?=[aoulrt])/g, 'c'], [/(..[^aeiou])ik(s?)$/, '$1ic$2'], [/([aeiou])k(?=s?$|ing$|er$)/, '$1ck'], [/([vj])$/, '$1e'], [/je$/, 'ge']
 ]
 

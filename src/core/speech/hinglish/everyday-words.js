@@ -28,4 +28,8 @@ export const EVERYDAY_WORDS = `
   फंस:phans फेंक:phenk फिरसे:phirse चम्मच:chammach लड़का:ladka लड़की:ladki थोड़ा:thoda बढ़िया:badhiya पढ़ाई:padhai
   जनवरी:january फरवरी:february मार्च:march अप्रैल:april मई:may जून:june जुलाई:july अगस्त:august सितंबर:september
   अक्टूबर,अक्तूबर:october नवंबर:november दिसंबर:december
+  इसमें:ismein उसमें:usmein इनमें:inmein उनमें:unmein जिसमें:jismein किसमें:kismein लाख:lakh करोड़:crore अरे:arre दुःख:dukh
+  ध्यान:dhyan ज्ञान:gyan चावल:chawal जीरा:jeera आलू:aloo चीनी:cheeni उम्र:umar खत्म:khatam बेहतरीन:behtareen बेकार:bekaar शादी:shaadi
+  दिमाग:dimaag कृष्ण:krishna बहस:behes लहर:leher पसीना:paseena नतीजा:nateeja गुजर:guzar नजदीक:nazdeek
+  फर्क:fark शख्स:shakhs लफ्ज:lafz फर्ज:farz कर्ज:karz मर्जी:marzi इजाजत:ijazat नाराज:naraz गजब:gazab जहर:zeher आजमा:aazma
 `

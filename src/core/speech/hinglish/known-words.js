@@ -7,10 +7,13 @@ import { readPairs } from './pairs'
 /** Removes the differences that writers do not agree on: the nukta of a borrowed sound, and how a nasal is written. */
 const fold = word => word.replace(/([^डढ])़/g, '$1').replace(/ँ|[नण]्(?=[क-घच-झट-ढत-धफसश])|म्(?=[पफब])/g, 'ं')
 
+const PLAIN_VOWELS = readPairs('ी:ि ई:इ ू:ु ॉ:ा ऑ:आ ै:े ऐ:ए')
+
 /** Longer borrowed words also vary in their vowels, and are too long to be mistaken for Hindi. */
-const foldVowels = word => word.length < 5
-  ? word
-  : word.replace(/ी/g, 'ि').replace(/ई/g, 'इ').replace(/ू/g, 'ु').replace(/ॉ/g, 'ा').replace(/ऑ/g, 'आ')
+function foldVowels (word) {
+  const loose = word.length < 5 ? word : word.replace(/[ीईूॉऑ]/g, vowel => PLAIN_VOWELS[vowel])
+  return word.length < 7 ? loose : loose.replace(/[ैऐ]/g, vowel => PLAIN_VOWELS[vowel]).replace(/ा[यइ]/g, 'ाइ')
+}
 
 const index = (text, toKey) => new Map(Object.entries(readPairs(text)).map(([word, spelling]) => [toKey(word), spelling]))
 
@@ -24,12 +27,13 @@ const join = ending => word => word.replace(/e$/, '') + ending
 
 // What can follow an English word, and how that is written.
 const ENDINGS = [
-  [/(्स|्ज|ेस|ेज|स|ज)$/, plural],
+  [/[्े]?[सज]$/, plural],
   [/िंग$/, join('ing')],
+  [/िंग्[सज]$/, join('ings')],
   [/(ेड|्ड)$/, join('ed')],
   [/र्स$/, join('ers')],
   [/र$/, join('er')],
-  [/ली$/, word => `${word}ly`],
+  [/्?ली$/, word => `${word}ly`],
   [/मेंट$/, word => `${word}ment`],
   [/ों$/, word => `${word}on`]
 ]
@@ -45,10 +49,13 @@ function findInflected (word) {
   }
 }
 
-/** Two listed words written as one, such as फेसवॉश. */
+const PREFIXES = new Map(Object.entries(readPairs('री,रि:re अन:un प्री:pre डिस:dis नॉन:non')))
+
+/** A listed word after another or after a prefix, such as फेसवॉश and रीस्टार्ट. */
 function findCompound (word) {
-  for (let at = SHORTEST_STEM; at <= Math.min(word.length - SHORTEST_STEM, 12); at++) {
-    const first = ENGLISH.get(englishKey(word.slice(0, at)))
+  for (let at = 2; at <= word.length - SHORTEST_STEM; at++) {
+    const head = word.slice(0, at)
+    const first = (word.length - at > SHORTEST_STEM && PREFIXES.get(head)) || (at >= SHORTEST_STEM && ENGLISH.get(englishKey(head)))
     const second = first && (ENGLISH.get(englishKey(word.slice(at))) ?? findInflected(word.slice(at)))
     if (second) return first + second
   }

@@ -11,7 +11,7 @@ const VOWELS = { a: 'a', A: 'a', i: 'i', I: 'i', u: 'u', U: 'u', R: 'ri', e: 'e'
 const DOUBLED = { A: 'aa', I: 'ee', U: 'oo' }
 
 // Endings that are words of their own, and so do not change which vowels are said before them.
-const ENDING = /^(.{3,}?)(पुर|पुरा|पुरी|नगर|गढ़|गंज|नाथ|दास|देव|लाल|पाल|राज|वाद|वादी|दार|दारी|कार|कारी|शील|पूर्ण|पूर्वक|जनक|वाला|वाले|वाली|वालों|कर)$/
+const ENDING = /^(.{3,}?)(पुर|पुरा|पुरी|नगर|गढ़|गंज|नाथ|दास|देव|लाल|पाल|राज|वाद|वादी|दार|दारी|कार|कारी|शील|पूर्ण|पूर्वक|जनक|वाला|वाले|वाली|वालों|कर|करण|चरण|वचन)$/
 
 function spellConsonant ({ consonant, vowel }, before, after) {
   const inCluster = before?.vowel === ''

@@ -1,18 +1,19 @@
 // Biquad filters, as [b0, b1, b2, a1, a2]. The designs are the Audio EQ Cookbook's.
-import { RATE } from './samples'
+// A frequency is given as a share of the sample rate.
 
-function design (hz, q, coefficients) {
-  const angle = 2 * Math.PI * hz / RATE
+function design (frequency, q, coefficients) {
+  const angle = 2 * Math.PI * frequency
   const [a0, ...rest] = coefficients(Math.cos(angle), Math.sin(angle) / (2 * q))
   return rest.map(value => value / a0)
 }
 
-export const highPass = (hz, q) =>
-  design(hz, q, (cos, alpha) => [1 + alpha, (1 + cos) / 2, -1 - cos, (1 + cos) / 2, -2 * cos, 1 - alpha])
+/** A fourth-order Butterworth high-pass, as two filters. */
+export const cutBelow = frequency => [0.541, 1.307].map(q =>
+  design(frequency, q, (cos, alpha) => [1 + alpha, (1 + cos) / 2, -1 - cos, (1 + cos) / 2, -2 * cos, 1 - alpha]))
 
-export function bell (hz, q, db) {
+export function bell (frequency, q, db) {
   const height = 10 ** (db / 40)
-  return design(hz, q, (cos, alpha) =>
+  return design(frequency, q, (cos, alpha) =>
     [1 + alpha / height, 1 + alpha * height, -2 * cos, 1 - alpha * height, -2 * cos, 1 - alpha / height])
 }
 
