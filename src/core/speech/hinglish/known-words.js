@@ -11,7 +11,7 @@ const PLAIN_VOWELS = readPairs('ी:ि ई:इ ू:ु ॉ:ा ऑ:आ ै:े 
 
 /** Longer borrowed words also vary in their vowels, and are too long to be mistaken for Hindi. */
 function foldVowels (word) {
-  const loose = word.length < 5 ? word : word.replace(/[ीईूॉऑ]/g, vowel => PLAIN_VOWELS[vowel])
+  const loose = word.length < 5 ? word : word.replace(/ी|ई|ू|ॉ|ऑ/g, vowel => PLAIN_VOWELS[vowel])
   return word.length < 7 ? loose : loose.replace(/[ैऐ]/g, vowel => PLAIN_VOWELS[vowel]).replace(/ा[यइ]/g, 'ाइ')
 }
 
