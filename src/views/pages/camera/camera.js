@@ -7,6 +7,7 @@ import { StayAwake } from '@components/stay-awake'
 import { getCameraError, getLiveMode } from '@core/camera'
 import { getScreen } from '@core/navigation'
 import { FRAME_ASPECT } from '@core/reel/geometry'
+import { clamp } from '@core/reel/numbers'
 
 import { Announcer } from './announcer'
 import { CameraFailure } from './camera-failure'
@@ -17,6 +18,9 @@ import { Stage } from './stage'
 import { AddScript, Teleprompter } from './teleprompter'
 import { TopBar } from './top-bar'
 import { useLensChoice } from './use-lens-choice'
+
+// In a short window the frame is narrower than this, and the controls overhang it.
+const NARROWEST_CONTROLS = 360
 
 function frameIn ({ width, height }) {
   const fitted = Math.min(width, height * FRAME_ASPECT)
@@ -44,14 +48,15 @@ export function CameraPage () {
   const hasFailed = useSelector(getCameraError) !== null
   const lensChoice = useLensChoice()
   const frame = frameIn(room)
+  const width = clamp(NARROWEST_CONTROLS, frame.width, room.width)
 
   return (
     <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)} style={[styles.page, { marginTop: top, marginBottom: bottom }]}>
       <Stage frame={frame} lensChoice={lensChoice} />
-      <View style={styles.controls}>
+      <View style={[styles.controls, { width }]}>
         <Shaded edge='top'>
           <TopBar />
-          {isShown && !hasFailed && <Teleprompter width={room.width} />}
+          {isShown && !hasFailed && <Teleprompter width={width} />}
         </Shaded>
         <View style={styles.middle}><Middle lensChoice={lensChoice} /></View>
         <Shaded edge='bottom' style={{ minHeight: room.height - frame.height, justifyContent: 'center' }}><Dock /></Shaded>
@@ -65,6 +70,6 @@ export function CameraPage () {
 
 const styles = StyleSheet.create({
   page: { flex: 1, alignItems: 'center' },
-  controls: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  controls: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
   middle: { flex: 1, zIndex: 1, pointerEvents: 'box-none' }
 })

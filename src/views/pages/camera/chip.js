@@ -13,7 +13,7 @@ export function Chip ({ icon, loud, children, ...props }) {
   return (
     <View style={[styles.chip, loud && styles.loud]}>
       {icon && <Icon name={icon} size={16} colour={colour} />}
-      <Label {...props} kind='small' colour={colour} maxFontSizeMultiplier={1.2} style={styles.words}>{children}</Label>
+      <Label {...props} kind='small' colour={colour} maxFontSizeMultiplier={1.2} style={[styles.words, !icon && styles.centred]}>{children}</Label>
     </View>
   )
 }
@@ -21,5 +21,6 @@ export function Chip ({ icon, loud, children, ...props }) {
 const styles = StyleSheet.create({
   chip: { pointerEvents: 'none', flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 10, paddingVertical: 6, borderRadius: radius.l, backgroundColor: dark.scrim },
   loud: { backgroundColor: dark.warning },
-  words: { flexShrink: 1, fontSize: 12, fontWeight: '600' }
+  words: { flexShrink: 1, fontSize: 12, fontWeight: '600' },
+  centred: { textAlign: 'center' }
 })

@@ -32,21 +32,27 @@ function Level () {
   )
 }
 
-/** The level of the open microphone. A tap offers the others. */
+function Picker ({ input }) {
+  const [isOpen, setOpen] = useState(false)
+  return (
+    <>
+      <Control label={input ? `Microphone: ${input.name}` : 'Microphone'} onPress={() => setOpen(true)} style={styles.plate} />
+      {isOpen && <MicrophoneSheet onClose={() => setOpen(false)} />}
+    </>
+  )
+}
+
+/** The level of the open microphone. Between takes, a tap offers the others. */
 export function Meter () {
   const input = useSelector(getInput)
   const isTakeRunning = useSelector(getIsTakeRunning)
-  const [isPicking, setPicking] = useState(false)
   return (
     <View>
-      {isTakeRunning
-        ? <View style={styles.plate} />
-        : <Control label={input ? `Microphone: ${input.name}` : 'Microphone'} onPress={() => setPicking(true)} style={styles.plate} />}
+      {isTakeRunning ? <View style={styles.plate} /> : <Picker input={input} />}
       <View style={styles.face}>
         <Icon name={INPUT_KINDS[input?.kind]?.icon ?? 'mic'} size={18} />
         <Level />
       </View>
-      {isPicking && !isTakeRunning && <MicrophoneSheet onClose={() => setPicking(false)} />}
     </View>
   )
 }

@@ -36,7 +36,7 @@ const pill = { position: 'absolute', top: space.xs, bottom: space.xs, borderRadi
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row' },
-  track: { ...pill, left: 0, right: 0, backgroundColor: dark.glass },
+  track: { ...pill, left: 0, right: 0, borderWidth: 1, borderColor: dark.glass, backgroundColor: dark.scrim },
   marker: { ...pill, width: SEGMENT, backgroundColor: dark.selected },
   // On Android the stage's gestures take a touch through any view without a background, and a radius gives it one.
   segment: { width: SEGMENT, height: TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill }
