@@ -39,8 +39,13 @@ test('fingers on the picture switch the mode, arrange Dual, zoom and focus', asy
     await expect(app.button('Zoom: 1×')).toBeVisible()
   })
 
-  await test.step('the divider stops at 20 %, and swap changes the sides', async () => {
+  await test.step('choosing the same layout again puts the inset back', async () => {
     await app.button('Layout').click()
+    await app.radio('Bubble').click()
+    await expect.poll(() => pane('front')).toEqual(near({ x: 0.58, y: 0.16, width: 0.36 }))
+  })
+
+  await test.step('the divider stops at 20 %, and swap changes the sides', async () => {
     await app.radio('Side by Side').click()
     await fingers([[[0.5, 0.6], [0.05, 0.6]]])
     await expect.poll(() => pane('back')).toEqual(near({ x: 0, width: 0.2, height: 1 }))

@@ -33,14 +33,17 @@ export function LayoutButton ({ isOpen, onPress }) {
 export function LayoutTray () {
   const dispatch = useDispatch()
   const chosen = useSelector(getLayoutName)
+  const { name: chosenName, inset } = LAYOUTS[chosen]
+  // The way back for an inset that was left out of reach, under the controls.
+  const choose = layout => dispatch(cameraActions.changeLayout(layout === chosen && inset ? { bubbleRect: inset } : { layout }))
   return (
     <View style={styles.tray}>
       <View role='radiogroup' aria-label='Layout' style={styles.tiles}>
         {Object.entries(LAYOUTS).map(([layout, { name }]) => (
-          <Tile key={layout} role='radio' label={name} layout={layout} isLit={layout === chosen} aria-checked={layout === chosen} onPress={() => dispatch(cameraActions.changeLayout({ layout }))} />
+          <Tile key={layout} role='radio' label={name} layout={layout} isLit={layout === chosen} aria-checked={layout === chosen} onPress={() => choose(layout)} />
         ))}
       </View>
-      <Label aria-hidden kind='caption' maxFontSizeMultiplier={1.2}>{LAYOUTS[chosen].name}</Label>
+      <Label aria-hidden kind='caption' maxFontSizeMultiplier={1.2}>{inset ? `${chosenName} · tap again to reset` : chosenName}</Label>
     </View>
   )
 }
