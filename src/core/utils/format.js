@@ -4,6 +4,9 @@ export function formatDuration (ms) {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
 }
 
+/** How long a take or a reel is. One that stopped itself a few frames short of 15 s reads "0:15". */
+export const formatLength = ms => formatDuration(ms + 200)
+
 /** (3, 'take') -> "3 takes" */
 export const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`
 

@@ -1,6 +1,6 @@
 export { v4 as newId } from 'uuid'
 
 export { failure } from './failure'
-export { formatBytes, formatCount, formatDuration, formatSeconds, formatTenths } from './format'
+export { formatBytes, formatCount, formatDuration, formatLength, formatSeconds, formatTenths } from './format'
 export { createLatestSelector } from './latest-selector'
 export { createQueue } from './queue'

@@ -8,7 +8,7 @@ import { ReelPreview } from '@components/reel-preview'
 import { getIsPlaying, getPlayheadMs, previewActions } from '@core/preview'
 import { getTimeline } from '@core/projects'
 import { clamp } from '@core/reel/numbers'
-import { formatDuration } from '@core/utils'
+import { formatDuration, formatLength } from '@core/utils'
 import { TARGET, space, useTone } from '@styles'
 
 import { rowAt, showRow } from './show-row'
@@ -23,7 +23,7 @@ function Clock () {
   return (
     <View style={[styles.side, styles.clock]}>
       <Label kind='time' testID='caption-clock'>{playhead}</Label>
-      <Label kind='time' colour='muted'>{formatDuration(durationMs)}</Label>
+      <Label kind='time' colour='muted'>{formatLength(durationMs)}</Label>
     </View>
   )
 }

@@ -6,11 +6,8 @@ import { Label } from '@components/label'
 import { StoredImage } from '@components/stored-image'
 import { MODE_NAMES } from '@core/camera'
 import { getTakes, getTakesLengthMs } from '@core/takes'
-import { formatCount, formatDuration } from '@core/utils'
+import { formatCount, formatLength } from '@core/utils'
 import { dark, radius, space } from '@styles'
-
-// To the nearest second: a take that stops itself at 14.98 s is a 15-second take.
-const describeLength = ms => formatDuration(ms + 500)
 
 const TwoLines = ({ first, second }) => (
   <View>
@@ -20,7 +17,7 @@ const TwoLines = ({ first, second }) => (
 )
 
 function TakeCard ({ take, number }) {
-  const length = describeLength(take.durationMs)
+  const length = formatLength(take.durationMs)
   return (
     <View accessible role='listitem' aria-label={`Take ${number}, ${MODE_NAMES[take.mode]}, ${length}`} style={styles.card}>
       <StoredImage path={take.thumbnailPath} style={styles.thumbnail} />
@@ -37,7 +34,7 @@ export function TakeStrip () {
   if (takes.isEmpty()) return <Label kind='small' style={styles.none}>No takes yet</Label>
   return (
     <View style={styles.strip}>
-      <TwoLines first={formatCount(takes.size, 'take')} second={describeLength(lengthMs)} />
+      <TwoLines first={formatCount(takes.size, 'take')} second={formatLength(lengthMs)} />
       <ScrollView ref={scroller} horizontal tabIndex={0} showsHorizontalScrollIndicator={false} onContentSizeChange={() => scroller.current?.scrollToEnd()}>
         <View role='list' aria-label='Takes' style={styles.cards}>
           {takes.toArray().map((take, index) => <TakeCard key={take.id} take={take} number={index + 1} />)}
