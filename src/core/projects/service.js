@@ -35,7 +35,6 @@ async function summarize (project, updatedAt) {
     title,
     updatedAt,
     durationMs: timeline.durationMs,
-    takeCount: takes.size,
     coverPath: coverPath ?? opening?.thumbnailPath ?? null,
     blank: takes.isEmpty() && !title && !script.text.trim() && !await holdsFootage(id)
   }

@@ -8,7 +8,7 @@ import { Icon } from '@components/icon'
 import { IconButton } from '@components/icon-button'
 import { Label } from '@components/label'
 import { StoredImage } from '@components/stored-image'
-import { formatCount, formatLength } from '@core/utils'
+import { formatLength } from '@core/utils'
 import { light, radius, space } from '@styles'
 
 const DELETE_TRAVEL = 96
@@ -51,7 +51,7 @@ export const ReelRow = memo(function ReelRow ({ reel, onOpen, onManage, onDelete
                 ? <Label kind='small' colour='danger'>{reel.problem} Its footage is kept.</Label>
                 : (
                   <>
-                    <Label kind='time' colour='muted'>{formatLength(reel.durationMs)} · {formatCount(reel.takeCount, 'take')}</Label>
+                    <Label kind='time' colour='muted'>{formatLength(reel.durationMs)}</Label>
                     <Label kind='small' colour='muted'>{dateOf(reel.updatedAt)}</Label>
                   </>
                   )}
