@@ -1,4 +1,4 @@
-import { useRef } from 'react'
+import { memo, useRef } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 
 import { Control } from '@components/control'
@@ -25,10 +25,11 @@ function useTapOnly (onTap) {
   }
 }
 
-export function ClipTile ({ clip, number, thumbnailPath, view: { scale, fromMs, toMs }, onPress }) {
+/** Its other props are the placed clip's fields, so that an edit redraws only the clips that it moved. */
+export const ClipTile = memo(function ClipTile ({ number, thumbnailPath, view: { scale, fromMs, toMs }, onPick, ...clip }) {
   const tone = useTone()
   const uri = useFileUri(thumbnailPath)
-  const tap = useTapOnly(onPress)
+  const tap = useTapOnly(() => onPick(clip.id))
   const place = placeSpan(clip, scale)
   const facts = factsOf(clip)
   // A clip can be many screens long, so only the pictures in view are drawn.
@@ -43,7 +44,7 @@ export function ClipTile ({ clip, number, thumbnailPath, view: { scale, fromMs, 
       </View>
     </Control>
   )
-}
+})
 
 const styles = StyleSheet.create({
   clip: { height: CLIP_HEIGHT },

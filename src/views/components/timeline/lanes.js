@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Icon } from '@components/icon'
@@ -19,22 +20,24 @@ export const lanesOf = ({ captions, overlays, sound, durationMs }) => [
   }
 ].filter(({ spans }) => spans.length > 0)
 
-function Span ({ span, icon, scale, isSelected }) {
+const Span = memo(function Span ({ startMs, endMs, text, icon, scale, isSelected }) {
   const tone = useTone()
   const ink = isSelected ? 'onSelected' : 'text'
   return (
-    <View style={placeSpan(span, scale)}>
+    <View style={placeSpan({ startMs, endMs }, scale)}>
       <View style={[styles.span, { backgroundColor: isSelected ? tone.selected : tone.hairline }]}>
         {icon && <Icon name={icon} size={12} colour={ink} style={styles.inset} />}
-        <Label colour={ink} numberOfLines={1} allowFontScaling={false} style={[styles.text, styles.inset]}>{span.text}</Label>
+        <Label colour={ink} numberOfLines={1} allowFontScaling={false} style={[styles.text, styles.inset]}>{text}</Label>
       </View>
     </View>
   )
-}
+})
 
 export const Lanes = ({ lanes, view, selectedId }) => lanes.map(({ name, icon, spans }) => (
   <View key={name} aria-hidden style={styles.lane}>
-    {spansIn(spans, view).map(span => <Span key={`${span.id}@${span.startMs}`} span={span} icon={icon} scale={view.scale} isSelected={span.id === selectedId} />)}
+    {spansIn(spans, view).map(({ id, startMs, endMs, text }) => (
+      <Span key={`${id}@${startMs}`} {...{ startMs, endMs, text, icon }} scale={view.scale} isSelected={id === selectedId} />
+    ))}
   </View>
 ))
 

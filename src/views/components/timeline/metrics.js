@@ -1,6 +1,5 @@
 export const RULER_HEIGHT = 20
 export const CLIP_HEIGHT = 56
-export const FRAME_MS = 1000 / 30
 
 /** Those of `spans` that show within the view's `fromMs` to `toMs`. */
 export const spansIn = (spans, { fromMs, toMs }) => spans.filter(({ startMs, endMs }) => endMs > fromMs && startMs < toMs)

@@ -31,17 +31,10 @@ export function Track ({ plan: { clips, durationMs }, lanes, thumbnails, width, 
   // The padding keeps the outermost trim handles inside the track.
   return (
     <Animated.View style={[{ width: durationMs * scale + 2 * TARGET, paddingHorizontal: TARGET }, slide]}>
-      <Ruler view={view} durationMs={durationMs} />
+      <Ruler scale={scale} fromMs={view.fromMs} toMs={Math.min(view.toMs, durationMs + 1)} />
       <View style={styles.clips}>
         {spansIn(clips, view).map(clip => (
-          <ClipTile
-            key={clip.id}
-            clip={clip}
-            number={clips.indexOf(clip) + 1}
-            thumbnailPath={thumbnails.get(clip.takeId)}
-            view={view}
-            onPress={() => onPickClip(clip.id)}
-          />
+          <ClipTile key={clip.id} {...clip} number={clips.indexOf(clip) + 1} thumbnailPath={thumbnails.get(clip.takeId)} view={view} onPick={onPickClip} />
         ))}
         {spansIn(ranges, view).map(range => (
           <View key={range.startMs} testID='pause' style={[styles.pause, placeSpan(range, scale), { backgroundColor: tone.accent }]} />

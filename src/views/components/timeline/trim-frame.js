@@ -12,10 +12,12 @@ import { timelineActions, trimRanges } from '@core/timeline'
 import { formatSeconds } from '@core/utils'
 import { TARGET, radius, space, useTone } from '@styles'
 
-import { CLIP_HEIGHT, FRAME_MS, placeSpan } from './metrics'
+import { CLIP_HEIGHT, placeSpan } from './metrics'
 
 const GRIP_WIDTH = 14
 const STEP_MS = 100
+// Nearer to a cut than this, the preview can round to the next clip's first frame.
+const INSIDE_END_MS = 50
 const NAMES = { inMs: 'Trim start', outMs: 'Trim end' }
 
 function Handle ({ clip, edge, x, scale, scrub, onSlide, onTrim }) {
@@ -64,13 +66,13 @@ export function TrimFrame ({ clip, scale, scrub }) {
 
   function onSlide (edge, sourceMs) {
     setDraft({ [edge]: sourceMs })
-    scrub.seek(Math.min(toReelTime(clip, sourceMs), clip.endMs - FRAME_MS))
+    scrub.seek(Math.min(toReelTime(clip, sourceMs), clip.endMs - INSIDE_END_MS))
   }
 
   function onTrim (edge, sourceMs) {
     setDraft(null)
     dispatch(timelineActions.trim(clip.id, edge, sourceMs))
-    scrub.release(edge === 'inMs' ? clip.startMs : reelTimeOf(sourceMs) - FRAME_MS)
+    scrub.release(edge === 'inMs' ? clip.startMs : reelTimeOf(sourceMs) - INSIDE_END_MS)
   }
 
   const shared = { clip, scale, scrub, onSlide, onTrim }

@@ -8,8 +8,7 @@ import { usePlayhead } from '@components/reel-preview'
 import { previewActions } from '@core/preview'
 import { clamp } from '@core/reel/numbers'
 
-import { FRAME_MS } from './metrics'
-
+const FRAME_MS = 1000 / 30
 const FLICK_POINTS_PER_SECOND = 300
 const GLIDE = { duration: 450, easing: Easing.out(Easing.cubic) }
 const GLIDE_SECONDS = 0.15

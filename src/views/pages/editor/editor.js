@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -23,6 +23,7 @@ function Workspace ({ isRecording }) {
   // `tool` is what the dock shows, and `id` the clip or overlay that it works on.
   const [{ tool, id }, setFocus] = useState(AT_REST)
   const open = (tool, id) => setFocus({ tool, id })
+  const toggleClip = useCallback(picked => setFocus(focus => focus.id === picked ? AT_REST : { tool: 'clip', id: picked }), [])
   // While a voiceover records, nothing may move the playhead or change the reel under it.
   const lock = isRecording ? { inert: true, 'aria-hidden': true, style: styles.locked } : {}
   return (
@@ -34,7 +35,7 @@ function Workspace ({ isRecording }) {
       </View>
       <View {...lock}>
         <Transport />
-        {tool !== 'look' && <Timeline selectedId={id} onPickClip={picked => picked === id ? setFocus(AT_REST) : open('clip', picked)} />}
+        {tool !== 'look' && <Timeline selectedId={id} onPickClip={toggleClip} />}
       </View>
       <Dock tool={tool} id={id} open={open} />
     </>

@@ -40,7 +40,7 @@ function Controls () {
       <Shelf>
         <Button icon='mic' label='Record voiceover' kind='primary' reason={refusal} onPress={() => dispatch(voiceoverActions.record())} />
         {voiceovers.map(({ id }, index) => (
-          <Button key={id} icon='delete-outline' label={`Remove ${index + 1}`} name={`Remove voiceover ${index + 1}`} onPress={() => dispatch(voiceoverActions.remove(id))} />
+          <Button key={id} icon='delete-outline' label={`Remove voiceover ${index + 1}`} onPress={() => dispatch(voiceoverActions.remove(id))} />
         ))}
       </Shelf>
     </>

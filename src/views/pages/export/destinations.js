@@ -6,7 +6,7 @@ import { Label } from '@components/label'
 import { exportActions, getExport } from '@core/exports'
 import { space } from '@styles'
 
-const YOUTUBE_NOTE = 'YouTube saves the reel, then opens the share sheet: pick YouTube there.'
+const YOUTUBE_NOTE = 'For YouTube, the reel is saved and the share sheet opens. Pick YouTube there.'
 
 export function Destinations () {
   const dispatch = useDispatch()
