@@ -38,7 +38,10 @@ function openProject (project, store = createStore(rootReducer)) {
 
 /** Lets sagas and storage run until `isDone()` holds. */
 async function until (isDone) {
-  while (!await isDone()) await new Promise(resolve => setTimeout(resolve, 10))
+  for (let tries = 0; !await isDone(); tries++) {
+    if (tries > 3000) throw new Error(`Still waiting for ${isDone}`)
+    await new Promise(resolve => setTimeout(resolve, 10))
+  }
 }
 
 module.exports = { makeLine, makeProject, makeTake, openProject, until, wholeClip }
