@@ -7,7 +7,7 @@ export const palmActions = {
   /** One look at a live frame. `phase` is the take's. */
   sighted: (sighting, phase) => ({ type: palmActions.PALM_SIGHTED, payload: { sighting, phase } }),
 
-  /** A palm was held. `raisedAt` is the `Date.now()` of the last look before it opened. */
+  /** A palm was held. `raisedAt` is the `Date.now()` of a moment just before it opened. */
   raised: raisedAt => ({ type: palmActions.PALM_RAISED, payload: { raisedAt } }),
 
   paused: stoppedAt => ({ type: palmActions.PALM_PAUSED, payload: { stoppedAt } }),

@@ -20,10 +20,10 @@ const startHold = (palm, at, raisedAt) =>
 const isStill = (from, to) => distance(from, to) + Math.abs(from.size - to.size) <= MAX_DRIFT * from.size
 
 /**
- * The holds after one more look, one for each palm. `previousLookAt` is the last time that a new palm was not
- * yet there. A hold survives a single look that misses it.
+ * The holds after one more look, one for each palm. `absentAt` is the last time that a new palm was surely
+ * not yet there. A hold survives a single look that misses it.
  */
-export function followHolds (holds, { at, palms }, previousLookAt) {
+export function followHolds (holds, { at, palms }, absentAt) {
   const unseen = new Set(holds.filter(hold => at - hold.seenAt <= MAX_GAP_MS))
 
   const seen = palms.map(palm => {
@@ -33,7 +33,7 @@ export function followHolds (holds, { at, palms }, previousLookAt) {
     unseen.delete(hold)
     return hold && isStill(hold.palm, palm)
       ? { ...hold, seenAt: at, sightings: hold.sightings + 1, wasMissed: false }
-      : startHold(palm, at, hold?.raisedAt ?? previousLookAt)
+      : startHold(palm, at, hold?.raisedAt ?? absentAt)
   })
 
   return [...seen, ...[...unseen].filter(hold => !hold.wasMissed).map(hold => ({ ...hold, wasMissed: true }))]

@@ -7,11 +7,14 @@ import { followHolds } from './hold'
 
 const PAUSE_MS = 2000
 
+// A look searches one part of the picture, so a far palm may have been up for this many before it is seen.
+const LOOKS_TO_NOTICE = 3
+
 const Palm = Record({
   // 'armed' while a palm would count. 'unsure' until live frames have shown none, and 'blocked' if they show one.
   readiness: 'armed',
   holds: [],
-  lookedAt: null,
+  lookTimes: [],
   pausedUntil: 0,
   hasOpened: false,
   hasFailed: false
@@ -31,8 +34,8 @@ function look (state, { sighting, phase }) {
   const counts = readiness === 'armed' && sighting.at >= state.pausedUntil && (phase === 'idle' || phase === 'recording')
   return state.merge({
     readiness,
-    holds: counts ? followHolds(state.holds, sighting, state.lookedAt ?? sighting.at) : [],
-    lookedAt: sighting.at,
+    holds: counts ? followHolds(state.holds, sighting, state.lookTimes[0] ?? sighting.at) : [],
+    lookTimes: [...state.lookTimes, sighting.at].slice(-LOOKS_TO_NOTICE),
     hasFailed: false
   })
 }

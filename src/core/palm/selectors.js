@@ -9,9 +9,9 @@ export const getFinishedHold = state => finishedHold(state.palm.holds)
 
 /** 'off', 'failed', 'loading' (it cannot tell yet), 'lower-hand' (a palm is up that will not count) or 'watching'. */
 export function getPalmStatus (state) {
-  const { hasFailed, lookedAt, readiness } = state.palm
+  const { hasFailed, lookTimes, readiness } = state.palm
   if (!getPalmLens(state)) return 'off'
   if (hasFailed) return 'failed'
-  if (lookedAt === null || readiness === 'unsure') return 'loading'
+  if (lookTimes.length === 0 || readiness === 'unsure') return 'loading'
   return readiness === 'blocked' ? 'lower-hand' : 'watching'
 }

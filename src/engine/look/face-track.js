@@ -14,8 +14,14 @@ const OUTLINES = [
   [98, 2, 327] // nostrils
 ]
 
-export const toEntry = (mesh, { width, height }) =>
-  OUTLINES.flat().flatMap(index => [Math.round(mesh[index].x / width * UNITS), Math.round(mesh[index].y / height * UNITS)])
+// The mesh ends halfway up the forehead. These points of its edge are raised by a share of the face's height.
+const [CROWN, CHIN] = [10, 152]
+const LIFTS = { 10: 0.08, 297: 0.07, 67: 0.07, 284: 0.03, 54: 0.03 }
+
+export function toEntry (mesh, { width, height }) {
+  const place = (index, axis) => mesh[index][axis] + (LIFTS[index] ?? 0) * (mesh[CROWN][axis] - mesh[CHIN][axis])
+  return OUTLINES.flat().flatMap(index => [place(index, 'x') / width, place(index, 'y') / height]).map(share => Math.round(share * UNITS))
+}
 
 /**
  * `{ outlines, presence }` at a time of the file, or null without a face. Outlines are lists of points from

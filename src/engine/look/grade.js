@@ -4,9 +4,9 @@ import { clamp } from '@core/reel/numbers'
 import { ease, lumaOf } from './curves'
 
 // At full strength, and the share of each that skin is spared.
-const VIBRANCE = { amount: 0.45, spared: 0.9 }
-const WARMTH = { amount: 0.035, spared: 0.6 }
-const CONTRAST = { amount: 0.3, spared: 0.7 }
+const VIBRANCE = { amount: 0.55, spared: 0.9 }
+const WARMTH = { amount: 0.045, spared: 0.6 }
+const CONTRAST = { amount: 0.35, spared: 0.7 }
 
 const CELL = 4
 const CELLS = 256 / CELL
@@ -25,7 +25,9 @@ function gradeColour (red, green, blue, strength) {
   const dose = ({ amount, spared }) => strength * amount * (1 - spared * skin)
 
   const luma = lumaOf(red, green, blue)
-  const gain = 1 + dose(CONTRAST) * (ease(luma, 0, 1) / luma - 1)
+  // By luma alone, a vivid blue would be taken for a shadow.
+  const tone = (luma + high) / 2
+  const gain = 1 + dose(CONTRAST) * (ease(tone, 0, 1) / tone - 1)
   const colourfulness = 1 + dose(VIBRANCE) * (1 - saturation)
   const warmth = dose(WARMTH) * (1 - luma ** 4)
   const channel = (value, tint) => (luma + (value - luma) * colourfulness) * gain * (1 + tint)

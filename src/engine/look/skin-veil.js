@@ -11,7 +11,7 @@ const MAX_OPACITY = 0.8
 
 // Local contrast, as a share of the skin's own brightness so that dark and light skin are treated alike.
 // Blemishes lie below the first; glasses, stubble, creases and strands of hair lie above the second.
-const EDGE = [0.06, 0.16]
+const EDGE = [0.05, 0.13]
 
 // How far a colour's mix of red, green and blue, and its brightness, may be from the face's own and still be skin.
 const TINT = [0.06, 0.12]
