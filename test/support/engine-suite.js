@@ -2,7 +2,7 @@
 const { existsSync, readFileSync, writeFileSync } = require('node:fs')
 
 const { expect } = require('./engine')
-const { levelDb, probe, readFrame, readSound } = require('./media')
+const { levelDb, mean, probe, readFrame, readSound } = require('./media')
 const { BEEP_MS, findBeeps, makeNumbered, nameColour, readNumbered } = require('./numbered')
 const { buildProject, evenLine } = require('./seed')
 
@@ -50,7 +50,7 @@ function describeEngine (test) {
     await exportTo(await open(), plan, { onProgress: fraction => fractions.push(fraction) })
 
     const file = storage.file('reel.mp4')
-    expect(probe(file)).toMatchObject({ video: { codec_name: 'h264', width: 1080, height: 1920 }, audio: { codec_name: 'aac', sample_rate: '48000' } })
+    expect(probe(file)).toMatchObject({ video: { codec_name: 'h264', width: 1080, height: 1920, duration: '1.700000' }, audio: { codec_name: 'aac', sample_rate: '48000' } })
     const frames = readNumbered(file)
     const shown = (colour, numbers, mirrored = false) => numbers.map(number => ({ colour, number, mirrored, upright: true }))
     expect(frames).toMatchObject([
@@ -69,20 +69,33 @@ function describeEngine (test) {
     expect(fractions.at(-1)).toBe(1)
   })
 
-  test('the preview shows the frame that is exported, with awkward text as text', async ({ open, storage }) => {
-    const [, , dual] = phoneTakes()
-    const plan = reel(storage, { ...dual, lines: [evenLine(AWKWARD_TEXT, 0, 300)] })
-    await exportTo(await open(), plan)
-    const player = await open({ onReport () {} })
-    const difference = async shown => {
-      await player.run('show', shown)
-      await player.run('cue', { turn: 1, atMs: 200 })
-      const [previewed, exported] = [readFrame(await player.readCanvas(), 0), readFrame(storage.file('reel.mp4'), 199)]
-      return previewed.rgb.filter((level, index) => Math.abs(level - exported.rgb[index]) > 80).length / previewed.rgb.length
-    }
-    expect(await difference(plan)).toBeLessThan(0.002)
-    expect(await difference({ ...plan, captions: { ...plan.captions, lines: [] } })).toBeGreaterThan(0.01)
-  })
+  // In Chromium, a reel that opens on a camera of the export's own size takes the encoder's short cut; see plane-painter.js.
+  for (const width of [360, 1080]) {
+    test(`the preview shows the frame that is exported from a camera ${width} wide, with awkward text as text`, async ({ open, storage }) => {
+      const [turned, , dual] = phoneTakes()
+      const captioned = { clips: [{ inMs: 0, outMs: 100 }], lines: [evenLine(AWKWARD_TEXT, 0, 100)] }
+      const plan = reel(storage, { ...dual, ...captioned, back: makeNumbered({ colour: 'green', width, height: width * 16 / 9, seconds: 0.3 }) }, { ...turned, ...captioned })
+      plan.takes[plan.clips[0].takeId].back.flip = true
+      plan.captions.sizePt = 48
+      await exportTo(await open(), plan)
+      expect(probe(storage.file('reel.mp4')).video).toMatchObject({ nb_frames: '6', duration: '0.200000' })
+      const player = await open({ onReport () {} })
+      const differences = async (shown, atMs) => {
+        await player.run('show', shown)
+        await player.run('cue', { turn: 1, atMs })
+        const [previewed, exported] = [readFrame(await player.readCanvas(), 0), readFrame(storage.file('reel.mp4'), atMs - 1)]
+        const levels = [...previewed.rgb].map((level, index) => Math.abs(level - exported.rgb[index]))
+        return { usual: mean(levels), share: levels.filter(level => level > 80).length / levels.length }
+      }
+
+      for (const atMs of [1000 / 30, 4000 / 30]) {
+        const { usual, share } = await differences(plan, atMs)
+        expect(usual).toBeLessThan(4)
+        expect(share).toBeLessThan(0.002)
+        expect((await differences({ ...plan, captions: { ...plan.captions, lines: [] } }, atMs)).share).toBeGreaterThan(0.01)
+      }
+    })
+  }
 
   test('the preview plays across seams to the end, and of many seeks the last wins', async ({ open, storage }) => {
     const plan = reel(storage, ...phoneTakes())

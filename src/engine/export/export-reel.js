@@ -39,7 +39,7 @@ async function encode (host, plan, painters, file, { progress, signal }) {
   let frame = 0
   let sounding
   for await (const image of paintFrames(host, plan, painters)) {
-    await file.addPicture(image, frame)
+    await file.addPicture(image)
     signal.throwIfAborted()
     // Each window of sound is encoded beside its pictures, so neither track piles up in memory.
     if (frame % windowFrames === 0) {

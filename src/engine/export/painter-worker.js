@@ -11,8 +11,8 @@ export function servePainter () {
   let paint
 
   const channel = createChannel(message => self.postMessage(message, message.value ? [message.value] : []), {
-    async prepare ({ plan, size }) {
-      paint = await createPainter(host, plan, size)
+    async prepare (brief) {
+      paint = await createPainter(host, brief)
     },
     paint: scene => paint(scene).finally(() => closeScene(scene))
   })

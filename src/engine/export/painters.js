@@ -1,24 +1,30 @@
 // A painter turns a scene into a finished VideoFrame.
 import { createChannel } from '@core/reel/channel'
 
-import { held } from '../errors'
 import { createArtist, createSurface } from '../picture/artist'
 import { closeScene, imagesOf } from '../picture/scenes'
+import { createPlanePainter, passableColours } from './plane-painter'
 
 const MOST_WORKERS = 3
 
-export async function createPainter (host, plan, size) {
-  const artist = await createArtist(host, plan)
+function createCanvasPainter (artist, size) {
   const ctx = createSurface(size)
+  return async (scene, timing) => {
+    await artist.drawFrame(ctx, scene)
+    return new VideoFrame(ctx.canvas, { alpha: 'discard', ...timing })
+  }
+}
+
+export async function createPainter (host, { plan, size, colorSpace }) {
+  const artist = await createArtist(host, plan)
+  const paint = colorSpace ? createPlanePainter(artist, plan, size, colorSpace) : createCanvasPainter(artist, size)
   let last = Promise.resolve()
 
-  async function paint (scene) {
-    await artist.drawFrame(ctx, scene)
-    return new VideoFrame(ctx.canvas, { timestamp: 0, alpha: 'discard' })
+  return scene => {
+    const timing = { timestamp: Math.round(scene.frame * 1e6 / plan.fps), duration: Math.round(1e6 / plan.fps) }
+    // There is one canvas, so scenes take turns, and after one fails so do the rest.
+    return (last = last.then(() => paint(scene, timing)))
   }
-
-  // There is one canvas, so scenes take turns.
-  return scene => (last = last.then(() => paint(scene), () => paint(scene)))
 }
 
 function startWorker (host) {
@@ -49,12 +55,17 @@ function startWorker (host) {
 export function hirePainters (host, plan, size) {
   const count = host.engineUrl ? Math.min(MOST_WORKERS, navigator.hardwareConcurrency - 1) : 0
   const workers = Array.from({ length: count < 2 ? 0 : count }, () => startWorker(host))
-  const hiring = held(Promise.all(workers.length > 0
-    ? workers.map(worker => worker.call('prepare', { plan, size }).then(() => scene => worker.call('paint', scene)))
-    : [createPainter(host, plan, size)]))
+  const hire = brief => Promise.all(workers.length > 0
+    ? workers.map(worker => worker.call('prepare', brief).then(() => scene => worker.call('paint', scene)))
+    : [createPainter(host, brief)])
+  let hiring
 
   return {
-    paint: scene => hiring.then(painters => painters[scene.frame % painters.length](scene)).finally(() => closeScene(scene)),
+    paint (scene) {
+      // The first scene decides how the whole reel is painted.
+      hiring ??= hire({ plan, size, colorSpace: passableColours(plan, scene, size) })
+      return hiring.then(painters => painters[scene.frame % painters.length](scene)).finally(() => closeScene(scene))
+    },
     capacity: Math.max(1, 2 * workers.length),
     stop: () => workers.forEach(worker => worker.stop())
   }

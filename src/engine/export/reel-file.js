@@ -34,8 +34,8 @@ export function createReelFile (host, { path, plan, encoding, cover }) {
     start: () => output.start(),
 
     /** Takes a VideoFrame, and closes it. */
-    async addPicture (image, frame) {
-      const sample = new VideoSample(image, { timestamp: frame / plan.fps, duration: 1 / plan.fps })
+    async addPicture (image) {
+      const sample = new VideoSample(image)
       try {
         await picture.add(sample)
       } finally {

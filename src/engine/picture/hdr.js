@@ -24,9 +24,11 @@ function gainFor (transfer) {
   return gains.get(transfer)
 }
 
+export const isHdr = ({ transfer }) => transfer === 'hlg' || transfer === 'pq'
+
 /** Corrects what was just drawn, inside the clip, if it came from HDR footage. */
-export function brightenHdr (ctx, { transfer }) {
-  const gain = transfer === 'hlg' || transfer === 'pq' ? gainFor(transfer) : 1
+export function brightenHdr (ctx, colorSpace) {
+  const gain = isHdr(colorSpace) ? gainFor(colorSpace.transfer) : 1
   if (gain <= 1) return
   // Adding the picture to itself scales all three channels alike. A curve would take the colour out of light skin.
   ctx.save()
