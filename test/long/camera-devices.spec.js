@@ -54,8 +54,9 @@ test('200 switches leave no extra track, listener or element, and no growth in m
 
 test('no painted frame is without a picture while slow cameras switch', async ({ app, page }) => {
   const { screen } = await startReel(app, { openMs: 300 })
+  await expect(page.getByTestId('veil')).toHaveCSS('opacity', '0')
   const frames = await filmScreen(page, async () => {
-    for (const mode of ROUND) await screen.choose(mode)
+    for (const mode of [...ROUND, ...ROUND]) await screen.choose(mode)
   })
   expect(new Set(frames.map(frame => lensIn(frame, CLEAR_OF_CONTROLS)))).toEqual(new Set(['front', 'back']))
 })

@@ -124,10 +124,12 @@ module.exports = function installRig ({ cameras, sound, openMs, microphones, cap
   let ready
   media.enumerateDevices = async () => devices()
   media.getUserMedia = async ({ video, audio: wantsSound }) => {
+    // A real camera starts opening at the call, however busy the page is after it.
+    const opening = video && rig.openMs > 0 && new Promise(resolve => setTimeout(resolve, rig.openMs))
     await (ready ??= Promise.all([...Object.entries(cameras).map(([lens, { picture }]) => rig.show(lens, picture)), rig.play(sound)]))
     const wanted = (video ?? wantsSound).deviceId?.exact
     const id = devices().find(({ kind, deviceId }) => kind === (video ? 'videoinput' : 'audioinput') && deviceId === (wanted ?? deviceId))?.deviceId
-    if (video && rig.openMs > 0) await new Promise(resolve => setTimeout(resolve, rig.openMs))
+    await opening
     const refusal = id ? rig.failures[id] : 'NotFoundError'
     if (refusal === 'hang') return new Promise(() => {})
     if (refusal) throw new DOMException('The rig refused', refusal)

@@ -21,10 +21,10 @@ function watchForPalm (track) {
   watching = track && { track, stop: watchHands(track) }
 }
 
-function closeLens (lens) {
+function closeLens (lens, holdFrame) {
   const { track, close } = running.get(lens)
   if (watching?.track === track) watchForPalm(undefined)
-  close()
+  close({ holdFrame })
   running.delete(lens)
 }
 
@@ -49,11 +49,12 @@ export const cameraService = {
   },
 
   async open ({ lenses, quality, palmLens }, signal) {
-    // Closing comes first, because a phone's browser will not open a second camera beside one that is not needed.
-    for (const lens of running.keys()) if (!lenses.includes(lens) || !canKeep(lens, quality)) closeLens(lens)
-    const kept = [...running.keys()]
+    const kept = lenses.filter(lens => running.has(lens) && canKeep(lens, quality))
+    const starting = lenses.filter(lens => !kept.includes(lens))
 
-    const outcomes = await Promise.allSettled(lenses.filter(lens => !running.has(lens)).map(lens => startLens(lens, quality, signal)))
+    // Closing comes first, because a phone's browser runs one camera at a time. With none to wait for, no frame need be held.
+    for (const lens of running.keys()) if (!kept.includes(lens)) closeLens(lens, starting.length > 0)
+    const outcomes = await Promise.allSettled(starting.map(lens => startLens(lens, quality, signal)))
     const refusal = outcomes.find(({ status }) => status === 'rejected')
     if (refusal) throw refusal.reason
 
@@ -72,7 +73,7 @@ export const cameraService = {
   },
 
   async close () {
-    for (const lens of running.keys()) closeLens(lens)
+    for (const lens of running.keys()) closeLens(lens, true)
   },
 
   adjust: async (lens, settings) => running.get(lens)?.adjust(settings),

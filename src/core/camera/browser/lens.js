@@ -51,10 +51,10 @@ export async function openLens (lens, camera, asked, { signal, onLost }) {
   const track = await openTrack({ video: constraintsFor(camera, asked) })
   let isClosed = false
 
-  function close () {
+  function close ({ holdFrame = false } = {}) {
     isClosed = true
     track.onended = null
-    screen.hold(track)
+    screen.release(track, holdFrame)
     track.stop()
   }
 

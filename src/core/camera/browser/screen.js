@@ -19,25 +19,35 @@ function createScreen (lens) {
   // Playback is cut short, harmlessly, whenever the lens closes first.
   const play = () => video.play().catch(() => {})
 
+  function hold (frame) {
+    const scale = HELD_SHORT_SIDE / Math.min(frame.displayWidth, frame.displayHeight)
+    held.width = frame.displayWidth * scale
+    held.height = frame.displayHeight * scale
+    held.getContext('2d').drawImage(frame, 0, 0, held.width, held.height)
+    frame.close()
+  }
+
   return {
     /** Resolves with the frame's size once `track` has shown one. */
     show: (track, signal) => new Promise((resolve, reject) => {
       signal.throwIfAborted()
-      video.onloadeddata = () => resolve({ width: video.videoWidth, height: video.videoHeight })
+      const onShown = () => resolve({ width: video.videoWidth, height: video.videoHeight })
+      // A frame that is only loaded can still paint blank once. A hidden page paints nothing, so there loaded has to do.
+      video.requestVideoFrameCallback(onShown)
+      video.onloadeddata = () => document.hidden && onShown()
       track.onended = () => reject(failure('in-use', 'The camera stopped before its first frame.'))
       signal.addEventListener('abort', () => reject(signal.reason))
       video.srcObject = new MediaStream([track])
       play()
     }),
 
-    /** Lets go of `track`, keeping its last frame unless the track has already ended. */
-    hold (track) {
+    /** Lets go of `track`. With `holdFrame` its last frame stays, unless the track has already ended. */
+    release (track, holdFrame) {
       if (video.srcObject?.getVideoTracks()[0] !== track) return
-      if (track.readyState === 'live' && video.readyState >= video.HAVE_CURRENT_DATA) {
-        const scale = HELD_SHORT_SIDE / Math.min(video.videoWidth, video.videoHeight)
-        held.width = video.videoWidth * scale
-        held.height = video.videoHeight * scale
-        held.getContext('2d').drawImage(video, 0, 0, held.width, held.height)
+      if (holdFrame && track.readyState === 'live' && video.readyState >= video.HAVE_CURRENT_DATA) {
+        const frame = new VideoFrame(video)
+        // Copied once the next camera has been asked for, so that the two overlap.
+        queueMicrotask(() => hold(frame))
       }
       video.srcObject = null
     },

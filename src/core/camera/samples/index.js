@@ -41,6 +41,7 @@ function openSampleCamera (drawPicture) {
 
   const track = Object.assign(canvas.captureStream().getVideoTracks()[0], {
     getCapabilities: () => CAPABILITIES,
+    getSettings: () => ({ ...settings, frameRate: FPS }),
     applyConstraints: async ({ advanced }) => { Object.assign(settings, ...advanced) }
   })
   draw()
