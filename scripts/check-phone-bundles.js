@@ -6,7 +6,7 @@ const { findMissing } = require('./lib/phone-runtime')
 const { root } = require('./lib/programs')
 
 // The engine reaches a phone as an asset, for the WebView.
-const BROWSER_ONLY = /^(src\/engine|test)\/|^src\/.*\/(browser\/|samples|.*\.worker\.js)|^node_modules\/(react-dom|react-native-web|mediabunny|@mediabunny|@litertjs)\//
+const BROWSER_ONLY = /^(src\/engine|test)\/|^src\/.*\/(browser\/|samples\/|.*\.worker\.js)|^node_modules\/(react-dom|react-native-web|mediabunny|@mediabunny|@litertjs)\//
 
 function sourcesOf (platform) {
   const { sources, sourcesContent } = JSON.parse(readFileSync(path.join(root, `dist/phone/${platform}.js.map`), 'utf8'))

@@ -30,11 +30,11 @@ const known = new Map()
 function readFile (file) {
   if (known.has(file)) return known.get(file)
   const facts = { exported: [], members: [], passesOn: [], uses: [] }
-  const local = source => source?.value.startsWith('.') ? filesAt(path.join(path.dirname(file), source.value)) : []
+  const local = source => source?.value?.startsWith('.') ? filesAt(path.join(path.dirname(file), source.value)) : []
   const plugins = file.endsWith('.js') ? ['jsx', 'flow'] : file.endsWith('.tsx') ? ['jsx', 'typescript'] : ['typescript']
 
   types.traverseFast(parse(file, plugins), node => {
-    if (node.source) facts.uses.push(...local(node.source))
+    facts.uses.push(...local(node.callee?.name === 'require' ? node.arguments[0] : node.source))
     if (node.key ?? node.id) facts.members.push((node.key ?? node.id).name)
     if (node.type === 'AssignmentExpression' && node.left.object?.name === 'exports') facts.exported.push(node.left.property.name)
     if (node.exportKind === 'type') return
