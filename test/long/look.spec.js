@@ -7,6 +7,7 @@ const { PARTS, WIDTH, detailIn, expectOnlySkinSmoothed, exportedFrame, makeFace,
 const { made, makeVideo, readFrame } = require('../support/media')
 const { seedProject } = require('../support/seed')
 const { NO_SHARED_DATA, hasSharedData } = require('../support/shared-data')
+const { NO_WEBKIT, hasWebKit, openWebKit } = require('../support/webkit')
 const { FIRST_LAYOUT } = require('../../src/core/reel/geometry')
 
 const test = mergeTests(appTest, engineTest)
@@ -19,21 +20,32 @@ async function expectSmoothedIn (engine, plan, move) {
 }
 
 test('Clear Skin works on a face at 45 % of the brightness', async ({ engine }) => {
-  const front = makeFace({ seconds: SECONDS, filter: 'colorchannelmixer=rr=0.45:gg=0.45:bb=0.45', grain: 7 })
+  const front = makeFace({ seconds: SECONDS, filter: 'colorchannelmixer=rr=0.45:gg=0.45:bb=0.45', grain: 5 })
   await expectSmoothedIn(engine, await trackedPlan(engine, { front }))
 })
 
 test('Clear Skin stays on a face that is stored on its side and shown mirrored', async ({ engine }) => {
   const sideways = made('mp4', '-i', makeFace({ seconds: SECONDS }), '-vf', 'transpose=clock', '-preset', 'ultrafast', '-crf', 12)
-  const front = made('mov', '-display_rotation', 90, '-i', sideways, '-c', 'copy')
+  const front = made('mov', '-i', sideways, '-c', 'copy', '-metadata:s:v', 'rotate=90')
   const plan = await trackedPlan(engine, { front })
   Object.values(plan.takes)[0].front.flip = true
   await expectSmoothedIn(engine, plan, ([x, y, width, height]) => [WIDTH - x - width, y, width, height])
 })
 
+test('faces are tracked and smoothed in WebKit, as on an iPhone', async ({ storage }) => {
+  test.skip(!hasWebKit, NO_WEBKIT)
+  const webView = await openWebKit(storage)
+  const engine = { ...storage, ...webView }
+  try {
+    await expectSmoothedIn(engine, await trackedPlan(engine, { front: makeFace({ seconds: SECONDS }) }))
+  } finally {
+    webView.close()
+  }
+})
+
 test('in Dual, Clear Skin stays inside its own camera’s pane', async ({ engine }) => {
   // The face's pane is the lower 30 % of the frame, which cuts it across the brows.
-  const layoutEvents = [{ ...FIRST_LAYOUT, layout: 'half', dividerPct: 70 }]
+  const layoutEvents = [{ ...FIRST_LAYOUT, layout: 'halfAndHalf', dividerPct: 70 }]
   const back = makeVideo({ picture: 'color=0xd8a088:s=1080x1920,noise=c0s=14', seconds: SECONDS, width: 1080, height: 1920 })
   const plan = await trackedPlan(engine, { front: makeFace({ seconds: SECONDS }), back, layoutEvents })
   const [before, after] = [await exportedFrame(engine, plan, {}), await exportedFrame(engine, plan, { clearSkin: 100 })]

@@ -22,9 +22,12 @@ const PARTS = {
 }
 const SKIN = ['forehead', 'leftCheek', 'rightCheek']
 
-/** A still face under fixed grain, which gives every part detail to lose. It slides right by `shift` pixels a second. */
-const makeFace = ({ seconds, shift = 0, filter = 'null', grain = 14 }) => made('mp4', '-i', sharedData('faces/selfie_0a787971.jpg'),
-  '-vf', `scale=-2:${HEIGHT},${filter},format=yuv420p,noise=c0s=${grain},loop=-1:1,fps=30,crop=${WIDTH}:${HEIGHT}:180-${shift}*t:0`,
+/**
+ * A still face under fixed grain, which gives every part detail to lose and is coarse enough for an encoder
+ * to keep. It slides right by `shift` pixels a second.
+ */
+const makeFace = ({ seconds, shift = 0, filter = 'null', grain = 10 }) => made('mp4', '-i', sharedData('faces/selfie_0a787971.jpg'),
+  '-vf', `${filter},format=yuv420p,noise=c0s=${grain},scale=-2:${HEIGHT},loop=-1:1,fps=30,crop=${WIDTH}:${HEIGHT}:180-${shift}*t:0`,
   '-t', seconds, '-c:v', 'libx264', '-preset', 'ultrafast', '-crf', 12)
 
 /** The mean step in green between neighbouring pixels of a rect of a full-size frame. */

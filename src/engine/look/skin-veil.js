@@ -7,7 +7,7 @@ import { ease, lumaOf } from './curves'
 const RADIUS = 3
 
 // Some texture always stays, or the face would look like plastic.
-const MAX_OPACITY = 0.8
+const MAX_OPACITY = 0.7
 
 // Local contrast, as a share of the skin's own brightness so that dark and light skin are treated alike.
 // Blemishes lie below the first; glasses, stubble, creases and strands of hair lie above the second.

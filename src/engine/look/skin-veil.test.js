@@ -23,7 +23,7 @@ function veilOf (skin, strength = 1) {
 
 test.each(Object.keys(SKINS))('%s skin is veiled with its own average, and nothing else is', name => {
   const at = veilOf(SKINS[name])
-  expect(at(20, 28).opacity).toBeCloseTo(0.8, 1)
+  expect(at(20, 28).opacity).toBeCloseTo(0.7, 1)
   expect([at(20, 4).opacity, at(50, 20).opacity]).toEqual([0, 0])
 
   // Beside the fringe and the eye too, no other colour has bled in.
@@ -37,5 +37,5 @@ test('a sharp line on the skin stays sharp', () => {
 })
 
 test('the veil is as thick as the slider says', () => {
-  expect(veilOf(SKINS.light, 0.5)(20, 28).opacity).toBeCloseTo(0.4, 1)
+  expect(veilOf(SKINS.light, 0.5)(20, 28).opacity).toBeCloseTo(0.35, 1)
 })
