@@ -4,11 +4,12 @@ import { clamp } from './numbers'
 export const LEVEL_MS = 10
 
 const QUIETEST_POWER = 1e-10
-const ABOVE_NOISE_DB = 4
+// Noise flickers, so levels must be further above it to count than their running median must.
+const ABOVE_NOISE_DB = { flickering: 4, steadied: 2.5 }
+// In a very quiet room, what is this far under the loud syllables is a rustle.
+const VOICE_RANGE_DB = 35
 // Below the first, nothing is a voice; above the second, a steady sound may well be one.
 const VOICE_THRESHOLD_DB = [-70, -35]
-// Noise alone crosses the threshold for this long.
-const FLICKER_MS = 20
 const SHORTEST_VOICE_MS = 80
 const LONGEST_BREAK_MS = 200
 
@@ -16,7 +17,7 @@ export const toDb = power => 10 * Math.log10(Math.max(power, QUIETEST_POWER))
 
 export const countLevels = (length, rate) => Math.ceil(length / (rate * LEVEL_MS / 1000))
 
-export const percentile = (values, share) => Float32Array.from(values).sort()[Math.floor(share * (values.length - 1))]
+export const percentile = (values, share) => new Float32Array(values).sort()[Math.floor(share * (values.length - 1))]
 
 export function measureLevels (samples, rate) {
   const step = rate * LEVEL_MS / 1000
@@ -51,14 +52,15 @@ export function noiseLevel (levels) {
   return percentile(live.length > levels.length / 2 ? live : levels, 0.05)
 }
 
-export const voiceThreshold = levels => clamp(noiseLevel(levels) + ABOVE_NOISE_DB, ...VOICE_THRESHOLD_DB)
+export const voiceThreshold = (levels, marginDb = ABOVE_NOISE_DB.flickering) =>
+  clamp(Math.max(noiseLevel(levels) + marginDb, percentile(levels, 0.95) - VOICE_RANGE_DB), ...VOICE_THRESHOLD_DB)
 
 /** Where something louder than the room is heard for longer than a click. It errs toward calling a sound a voice. */
 export function findVoice (levels) {
-  const threshold = voiceThreshold(levels)
+  const steadied = levels.map((_, at) => percentile(levels.subarray(Math.max(0, at - 2), at + 3), 0.5))
+  const threshold = voiceThreshold(steadied, ABOVE_NOISE_DB.steadied)
   const phrases = []
-  for (const { startMs, endMs } of findRanges(levels, level => level > threshold)) {
-    if (endMs - startMs <= FLICKER_MS) continue
+  for (const { startMs, endMs } of findRanges(steadied, level => level > threshold)) {
     const last = phrases[phrases.length - 1]
     const isLong = endMs - startMs >= SHORTEST_VOICE_MS
     if (last && startMs - last.endMs <= LONGEST_BREAK_MS) Object.assign(last, { endMs, isLong: last.isLong || isLong })

@@ -1,6 +1,6 @@
 // Times a known text against a voice, with no speech service. docs/sound.md explains the method.
 import { LEVEL_MS } from '../reel/levels'
-import { clamp } from '../reel/numbers'
+import { clamp, firstPast } from '../reel/numbers'
 import { describe, SPEECH_RATE } from './aligner/features'
 import { buildGraph } from './aligner/graph'
 import { pronounce } from './aligner/pronounce'
@@ -22,11 +22,26 @@ function measurePace (steps) {
 }
 
 function timeWords (words, steps) {
-  const timed = new Map()
-  for (const { state: { word }, start, end } of steps) {
-    if (word >= 0) timed.set(word, { ...words[word], startMs: timed.get(word)?.startMs ?? start * LEVEL_MS, endMs: end * LEVEL_MS })
+  const timed = []
+  steps.forEach(({ state: { word }, start, end }, at) => {
+    if (word < 0) return
+    if (steps[at - 1]?.state.word !== word) timed.push({ w: words[word].w, index: words[word].index, startMs: start * LEVEL_MS })
+    timed[timed.length - 1].endMs = end * LEVEL_MS
+  })
+  return timed
+}
+
+/** The most words that run forward through the text. Of words that were said twice, it keeps the later reading. */
+function keepInOrder (words) {
+  // `ends[n]` ends the run of n + 1 words that has used the least of the text.
+  const ends = []
+  for (const word of words) {
+    const length = firstPast(ends, end => end.word.index >= word.index)
+    ends[length] = { word, before: ends[length - 1] }
   }
-  return [...timed.values()]
+  const kept = []
+  for (let end = ends[ends.length - 1]; end; end = end.before) kept.push(end.word)
+  return kept.reverse()
 }
 
 function findSpoken (samples, words, whole) {
@@ -37,7 +52,7 @@ function findSpoken (samples, words, whole) {
     const graph = buildGraph(words, pace)
     return search(graph, scores, { ...features, change: features.change.subarray(0, frames) }, whole ? wholeRoute(graph) : freeRoute(graph, features))
   }
-  return timeWords(words, follow(measurePace(follow(1, TRIAL_FRAMES))))
+  return keepInOrder(timeWords(words, follow(measurePace(follow(1, TRIAL_FRAMES)))))
 }
 
 /** Gives the words that were not found the time between their neighbours. */
@@ -60,7 +75,7 @@ export function alignWords (samples, text, { whole = false } = {}) {
   if (!ArrayBuffer.isView(samples) || typeof text !== 'string') throw new TypeError('Aligning needs a Float32Array of samples and a text.')
   const texts = wordsOf(text)
   const sayable = pronounce(texts).map((sounds, index) => ({ w: texts[index], index, sounds })).filter(({ sounds }) => sounds !== '')
-  const found = sayable.length > 0 ? findSpoken(samples, sayable, whole).map(({ sounds, ...word }) => word) : []
+  const found = sayable.length > 0 ? findSpoken(samples, sayable, whole) : []
   return whole && found.length > 0 ? fillIn(texts, found, Math.floor(samples.length * 1000 / SPEECH_RATE)) : found
 }
 

@@ -47,6 +47,10 @@ function measurePowers (samples) {
 // The quietest stretches of a steady noise are a little under its average.
 const NOISE_SHARE = 0.05
 const NOISE_BIAS = 1.15
+// Digital silence, as between joined takes or while a recorder starts, says nothing about the room.
+const DIGITAL_SILENCE = 1e-12
+
+const measureNoise = band => NOISE_BIAS * (percentile(band.filter(power => power > DIGITAL_SILENCE), NOISE_SHARE) ?? DIGITAL_SILENCE)
 
 /** How much the spectrum changes at the start of each frame, against the usual. Sounds tend to begin where it is high. */
 function measureChange (levels) {
@@ -81,7 +85,7 @@ export function describe (samples) {
   const count = powers[0].length
   const steadied = powers.map(band => around(band, 2, mean))
   const scenes = findScenes(count).map(scene =>
-    ({ ...scene, noises: steadied.map(band => NOISE_BIAS * percentile(scene.context(band), NOISE_SHARE) + 1e-12) }))
+    ({ ...scene, noises: steadied.map(band => measureNoise(scene.context(band))) }))
   const sceneAt = frame => Math.floor(frame / SCENE_FRAMES)
 
   const aboveNoise = acrossBands(steadied, (band, frame, index) => band[frame] / scenes[sceneAt(frame)].noises[index]).map(toDb)

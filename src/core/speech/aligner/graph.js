@@ -5,7 +5,7 @@ import { LEVEL_MS } from '../../reel/levels'
 import { AD_LIB, isVowel, SILENCE, soundIndex, SOUNDS } from './sounds'
 
 const PAUSE_COST = { betweenClauses: 0, inClause: 3 }
-const AD_LIB_COST = { betweenClauses: 12, inClause: 24 }
+const AD_LIB_COST = { betweenClauses: 14, inClause: 35 }
 // The search counts one placing of each sound, though many close ones are as likely. Without this, it would rather leave words out.
 const SOUND_BONUS = 0.8
 // Lengths are log-normal around the usual one, with a heavier tail for words that are drawn out.

@@ -27,7 +27,7 @@ const CONSONANTS = `
 
 const ENGLISH = readRules(`
   ^[kg]n:n ^wr:r ^wh:w ^ps:s mb$:n gn$:n ng(?=s?$):n igh:ai [ao]ugh:o eigh:ei (?<=V)gh: alk:ot
-  (?<=.)(ss|[tsc])i(?=on|al|ous|en|an):S (?<=V.*)ture:tSR (?<=V)sure:SR (?<=V)th(?=er):v th:f chr:tr sch:st
+  (?<=.)(ss|[tsc])i(o(?=n)|a(?=[ln])|ou(?=s)|e(?=n)):S@ (?<=V.*)ture:tSR (?<=V)sure:SR (?<=V)th(?=er):v th:f chr:tr sch:st
   s?c(?=[eiy]):s cc(?=[eiy]):ts d?ge$:dS (?<=.)d?g(?=[eiy])(?!et|iv|ir):dS (?<=V)s(?=V):z (?<=[^sptkf]|[^ptkf]e)s$:z (?<=[^ptkc])[ptk](?=c[eiy]):t
   (?<=V.*[td])ed$:@d (?<=V.*([pkfsxc]|[cs]h))ed$:t (?<=V.*C)ed$:d (?<=V.*([szxcg]|[cs]h))es$:@z (?<=C)le(?=[sd]?$):@l
   (?<=V.*C)e(?=s?$|ly$|ful|ment|less|ness|thing|one|body|time): (?<=V.*)ous$:@s

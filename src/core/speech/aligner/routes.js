@@ -1,7 +1,7 @@
 // Where a path may start, leap over text and stop. Costs are in the units of the scores.
 const START_COST = { atClause: 8, inClause: 16 }
 const END_COST = { atClause: 4, inClause: 8 }
-const LEAP_COST = 20
+const LEAP_COST = { forward: 17, back: 25 }
 const UNSAID_WORD_COST = 15
 // One or two words that seem to be missing were more likely mumbled. A few may be dropped anywhere, but
 // a longer leap only goes to the start of a clause.
@@ -22,6 +22,13 @@ function findResumptions (isHeard) {
 
 const NOWHERE = []
 
+/** Going back is for a retake, and for finding the place again after a long ad-lib was taken for later words. */
+function leapCost (words, opensClause) {
+  if (words >= 0 && words < LEAP_WORDS.fewest) return Infinity
+  if (!opensClause && Math.abs(words) > LEAP_WORDS.near) return Infinity
+  return (words > 0 ? LEAP_COST.forward : LEAP_COST.back) + Math.log(Math.abs(words))
+}
+
 const isMidWord = state => state.word >= 0 && state.next[0].to.word === state.word
 
 /** Every word was said, in order. */
@@ -31,7 +38,7 @@ export const wholeRoute = ({ gaps }) => ({
   endCost: state => (gaps.length - 1 - state.gap) * UNSAID_WORD_COST
 })
 
-/** Any part of the text was said, perhaps with stretches left out. */
+/** Any part of the text was said, perhaps with stretches left out or said twice. */
 export function freeRoute ({ gaps }, { isHeard }) {
   const resumptions = findResumptions(isHeard)
   const costAt = (index, costs, freeIndex) => index === freeIndex ? 0 : gaps[index].opensClause ? costs.atClause : costs.inClause
@@ -40,9 +47,9 @@ export function freeRoute ({ gaps }, { isHeard }) {
   function leaps (frame, state) {
     if (!resumptions.has(frame)) return NOWHERE
     if (state.gap === 0) return starts
-    return gaps.slice(state.gap + LEAP_WORDS.fewest, -1)
-      .filter((gap, index) => gap.opensClause || LEAP_WORDS.fewest + index <= LEAP_WORDS.near)
-      .map(({ pause }) => ({ to: pause, cost: LEAP_COST }))
+    return starts
+      .map(({ to }, index) => ({ to, cost: leapCost(index - state.gap, gaps[index].opensClause) }))
+      .filter(({ cost }) => cost < Infinity)
   }
 
   return {

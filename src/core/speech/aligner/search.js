@@ -4,7 +4,7 @@ import { percentile } from '../../reel/levels'
 
 const BEAM = 70
 // At first every word is a candidate. Once some speech has been heard, few are.
-const MOST_STATES = { opening: 12000, later: 700 }
+const MOST_STATES = { opening: 12000, later: 400 }
 const OPENING_FRAMES = 100
 const CHANGE_WEIGHT = 0.6
 // A path this far behind an older one in the same state will not catch up by having a better length.
@@ -17,27 +17,30 @@ function runningTotals (scores) {
 }
 
 /**
- * A slot holds the paths that are in one state, oldest first. A path is `{ state, start, base, before }`, and its score
- * at a frame is `base` plus the running total of the state's sound.
+ * A slot holds the paths that are in one state, as a list from the `newest` through each one's `older`. A path is
+ * `{ state, start, base, before, older }`, and its score at a frame is `base` plus the running total of the state's sound.
  */
 const createSlot = (state, totals) =>
-  ({ state, totals, paths: [], isActive: false, score: -Infinity, exit: -Infinity, leaver: null, offer: -Infinity, offerFrom: null })
+  ({ state, totals, newest: null, isActive: false, score: -Infinity, exit: -Infinity, leaver: null, offer: -Infinity, offerFrom: null })
 
 /** Finds the best path to leave the state now. An older path that is already worse can only get worse, and is dropped. */
 function review (slot, frame) {
-  const { paths, state: { lengthCosts } } = slot
+  const { lengthCosts } = slot.state
   let exit = -Infinity
   let score = -Infinity
-  let first = paths.length
-  for (let at = paths.length - 1; at >= 0; at--) {
-    const path = paths[at]
+  let kept = null
+  for (let path = slot.newest; path !== null; path = path.older) {
+    if (lengthCosts !== null && frame - path.start >= lengthCosts.length) break
     const leaving = lengthCosts === null ? path.base : path.base - lengthCosts[frame - path.start]
-    if (!(leaving > exit)) continue
+    if (leaving <= exit) continue
     exit = leaving
     if (path.base > score) score = path.base
-    paths[--first] = slot.leaver = path
+    if (kept !== null) kept.older = path
+    kept = path
   }
-  for (; first > 0; first--) paths.shift()
+  if (kept === null) slot.newest = null
+  else kept.older = null
+  slot.leaver = kept
   slot.exit = exit + slot.totals[frame]
   slot.score = score + slot.totals[frame]
 }
@@ -91,15 +94,15 @@ export function search ({ states }, scores, { change, isHeard }, route) {
     let kept = 0
     for (let at = 0; at < active.length; at++) {
       const slot = active[at]
-      if (slot.score < floor) slot.paths.length = 0
-      if (slot.offer > (slot.paths.length > 0 ? slot.exit - HOPELESS : -Infinity)) {
-        slot.paths.push({ state: slot.state, start: frame, base: slot.offer - slot.totals[frame], before: slot.offerFrom })
+      if (slot.score < floor) slot.newest = null
+      if (slot.offer > (slot.newest === null ? -Infinity : slot.exit - HOPELESS)) {
+        slot.newest = { state: slot.state, start: frame, base: slot.offer - slot.totals[frame], before: slot.offerFrom, older: slot.newest }
       }
       slot.offer = -Infinity
       review(slot, frame + 1)
-      slot.isActive = slot.paths.length > 0
+      slot.isActive = slot.newest !== null
       if (slot.isActive) active[kept++] = slot
-      else slot.leaver = slot.offerFrom = null
+      else slot.offerFrom = null
     }
     active.length = kept
   }

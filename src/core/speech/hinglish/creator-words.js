@@ -61,6 +61,6 @@ export const CREATOR_WORDS = `
   प्रैंक:prank रोस्ट:roast एंटरटेनमेंट:entertainment रिलेटेबल:relatable एंगेज:engage इंस्पायर:inspire इंस्पिरेशन:inspiration मोटिवेट:motivate
   एफिलिएट:affiliate रेवेन्यू:revenue कैंपेन:campaign पेड:paid ट्रायल:trial डेमो:demo मेंटर:mentor वर्कशॉप:workshop इंटर्नशिप:internship
   पोर्टफोलियो:portfolio रिज्यूमे:resume प्रॉम्प्ट:prompt डेवलपर:developer क्लाउड:cloud बैकअप:backup वॉलेट:wallet क्रिप्टो:crypto बिटकॉइन:bitcoin
-  डिपॉजिट:deposit इक्विटी:equity पैसिव:passive वेल्थ:wealth रिटायरमेंट:retirement रेंट:rent कार्ट:cart कॉम्बो:combo लग्जरी:luxury
+  डिपॉजिट:deposit इक्विटी:equity पैसिव:passive वेल्थ:wealth रिफंड:refund रिवीजन:revision रिटायरमेंट:retirement रेंट:rent कार्ट:cart कॉम्बो:combo लग्जरी:luxury
   वनप्लस:oneplus रेडमी:redmi स्पॉटिफाई:spotify जोमैटो:zomato स्विगी:swiggy मिंत्रा:myntra क्रोम:chrome एडोब:adobe इनशॉट:inshot
 `
