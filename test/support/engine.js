@@ -79,14 +79,14 @@ const READ_CANVAS = "document.querySelector('canvas').toDataURL()"
 const deliver = (platform, text) =>
   `void ${platform === 'ios' ? 'window' : 'document'}.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data: text })}))`
 
-/** A Chromium page as the WebView. With `onReport` it holds a player. */
-async function openWebView (browser, storage, { platform = 'android', onReport } = {}) {
+/** A Chromium page as Android's WebView. With `onReport` it holds a player. */
+async function openWebView (browser, storage, { onReport } = {}) {
   const page = await browser.newPage({ viewport: { width: 270, height: 480 }, deviceScaleFactor: 2 })
   const devTools = await page.context().newCDPSession(page)
   const { html, baseUrl } = enginePage({ hasCanvas: Boolean(onReport) })
   const complaints = []
   // A message to a page that has gone is lost, as it is on a phone.
-  const post = text => devTools.send('Runtime.evaluate', { expression: deliver(platform, text) }).catch(() => {})
+  const post = text => devTools.send('Runtime.evaluate', { expression: deliver('android', text) }).catch(() => {})
   const link = linkWebView({ post, files: storage.files, assets, onReport, onFailed () {} })
 
   devTools.on('Runtime.bindingCalled', ({ payload }) => link.receive(payload))

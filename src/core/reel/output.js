@@ -13,7 +13,8 @@ export const pictureBitrate = (resolution, fps) => PICTURE_BITRATES[resolution] 
 /** Picture and sound together, in bits a second. */
 export const exportBitrate = (resolution, fps) => pictureBitrate(resolution, fps) + SOUND_BITRATE
 
-export const countFrames = ({ durationMs, fps }) => Math.max(1, Math.round(durationMs * fps / 1000))
+/** Those whose middle lies inside the reel. */
+export const countFrames = ({ durationMs, fps }) => Math.max(1, Math.ceil(durationMs * fps / 1000 - 0.5))
 
 /** The number of the frame that starts nearest to a reel time. */
 export const frameAt = (plan, timeMs) => clamp(Math.round(timeMs * plan.fps / 1000), 0, countFrames(plan) - 1)

@@ -21,9 +21,8 @@ test('splitting a take anywhere neither doubles nor drops a frame', () => {
   fc.assert(fc.property(fc.uniqueArray(fc.integer({ min: 1, max: 1999 }), { minLength: 2, maxLength: 12 }), points => {
     const edges = [...points.sort((one, other) => one - other), 2000]
     const frames = shotsOf(planOf(edges.slice(1).map((outMs, index) => ({ inMs: edges[index], outMs })))).map(sourceFrame)
-    // The reel's length is rounded to a frame, which may hold the very last one.
-    expect(frames.slice(0, -1)).toEqual(frames.slice(0, -1).map((_, index) => frames[0] + index))
-  }), RUNS)
+    expect(frames).toEqual(frames.map((_, index) => frames[0] + index))
+  }), { ...RUNS, examples: [[[50, 1000]]] })
 })
 
 test('however many clips come first, a frame is within a frame of its sound', () => {
