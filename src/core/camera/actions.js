@@ -2,6 +2,7 @@ export const cameraActions = {
   MODE_CHOSEN: 'CAMERA_MODE_CHOSEN',
   QUALITY_CHOSEN: 'CAMERA_QUALITY_CHOSEN',
   SAMPLES_CHOSEN: 'CAMERA_SAMPLES_CHOSEN',
+  SAMPLE_PALM_ASKED: 'CAMERA_SAMPLE_PALM_ASKED',
   RETRY_ASKED: 'CAMERA_RETRY_ASKED',
   SETTINGS_ASKED: 'CAMERA_SETTINGS_ASKED',
   LAYOUT_CHANGED: 'CAMERA_LAYOUT_CHANGED',
@@ -27,6 +28,8 @@ export const cameraActions = {
   chooseQuality: change => ({ type: cameraActions.QUALITY_CHOSEN, payload: { change } }),
 
   chooseSamples: samples => ({ type: cameraActions.SAMPLES_CHOSEN, payload: { samples } }),
+
+  raiseSamplePalm: () => ({ type: cameraActions.SAMPLE_PALM_ASKED }),
 
   retry: () => ({ type: cameraActions.RETRY_ASKED }),
 

@@ -39,6 +39,7 @@ export const REQUESTS = {
   [cameraActions.MODE_CHOSEN]: chooseMode,
   [cameraActions.QUALITY_CHOSEN]: chooseQuality,
   [cameraActions.SAMPLES_CHOSEN]: ({ payload }) => unlessLocked(cameraActions.setupWanted(payload)),
+  [cameraActions.SAMPLE_PALM_ASKED]: () => cameraService.raiseSamplePalm(),
   [cameraActions.RETRY_ASKED]: () => unlessLocked(cameraActions.retrying()),
   [cameraActions.SETTINGS_ASKED]: openSettings,
   [microphoneActions.INPUT_CHOSEN]: ({ payload }) => unlessLocked(microphoneActions.inputWanted(payload.inputId))

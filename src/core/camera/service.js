@@ -8,7 +8,7 @@ import { findCameras, qualitiesByMode } from './browser/hardware'
 import { openLens } from './browser/lens'
 import { recordToFile, videoFormat } from './browser/recorder'
 import { QUALITIES, bitrateOf, closestQuality, isSameQuality, isWithin } from './quality'
-import { restartSampleSpeech, sampleDevices } from './samples'
+import { raisePalmAt, restartSampleSpeech, sampleDevices } from './samples'
 
 const listeners = new Set()
 const running = new Map()
@@ -117,5 +117,7 @@ export const cameraService = {
     throw failure('unsupported', 'Allow the camera and microphone from the icon beside the address bar, then tap Retry.')
   },
 
-  useSamples: isOn => replaceDevices(isOn ? sampleDevices : null)
+  useSamples: isOn => replaceDevices(isOn ? sampleDevices : null),
+
+  raiseSamplePalm: () => raisePalmAt(watching?.track)
 }

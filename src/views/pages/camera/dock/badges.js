@@ -8,6 +8,7 @@ import { STORAGE_LOW, getIsStorageLow, getIsTakeRunning } from '@core/takes'
 import { TARGET, space } from '@styles'
 
 import { Chip, PLATE } from '../chip'
+import { SamplePalmButton } from '../sample-palm-button'
 import { SamplesButton } from '../samples-button'
 import { getHasTakes, getLacksDual } from '../selectors'
 
@@ -44,6 +45,7 @@ export function Badges () {
     <View style={styles.badges}>
       {isFocusLocked && <Chip loud role='status' icon='lock'>AE/AF LOCK</Chip>}
       {!isTakeRunning && <BetweenTakes />}
+      {usesSamples && <SamplePalmButton />}
       {usesSamples && <Chip>Sample cameras</Chip>}
     </View>
   )
