@@ -19,6 +19,11 @@ function pitchOf (samples, fromMs, toMs) {
   return part.filter((sample, index) => sample >= 0 && part[index - 1] < 0).length * 1000 / (toMs - fromMs)
 }
 
+function steepestStep (samples, fromMs, toMs) {
+  const part = samples.subarray(Math.round(fromMs * 48), Math.round(toMs * 48))
+  return Math.max(...part.subarray(1).map((sample, index) => Math.abs(sample - part[index])))
+}
+
 test('all six directions, with a take before and after each, export as one reel', async ({ app }) => {
   const { cameras, screen } = await startReel(app)
   const hertzOf = index => 300 + index * 100
@@ -51,6 +56,8 @@ test('all six directions, with a take before and after each, export as one reel'
     expect(pitchOf(sound, startMs + 200, startMs + 700) / hertzOf(index)).toBeCloseTo(1, 1)
     expect(levelDb(sound, startMs + 200, startMs + 700)).toBeGreaterThan(-20)
     startMs += durationMs
+    // The highest tone moves 0.03 between samples. A cut that was not faded moves up to 0.25.
+    expect(steepestStep(sound, startMs - 120, startMs + 20), `the seam after take ${index + 1}`).toBeLessThan(0.06)
   }
   expect(Math.abs(probe(reel).video.duration * 1000 - startMs)).toBeLessThan(34)
 })

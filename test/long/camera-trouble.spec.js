@@ -100,9 +100,9 @@ test('a camera that another app holds leaves the previous mode, with the cause',
   expect(await cameras.open()).toEqual([BUILT_IN, 'front'])
 })
 
-test('a camera that opens after its time is up is closed again', async ({ app, page }) => {
+test('a camera that opens after it was given up on is closed again', async ({ app, page }) => {
   const { cameras, screen } = await startReel(app)
-  await cameras.setOpenMs(9000)
+  await cameras.setOpenMs(3000)
   await app.radio('Dual').click()
   await cameras.setOpenMs(0)
   await app.radio('Selfie').click()

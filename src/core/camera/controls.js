@@ -8,7 +8,7 @@ import { settingsInForce } from './lenses'
 import { LENSES_OF } from './modes'
 import { getIsCameraReady, getLenses, getLiveMode } from './selectors'
 import { cameraService } from './service'
-import { TIMEOUTS_MS, attempt } from './within'
+import { TIMEOUTS_MS, attempt } from './waits'
 
 // A phone's camera rejects controls for a moment after it is configured.
 const RETRY_DELAYS_MS = [0, 100, 300, 600]

@@ -17,10 +17,12 @@ export const isOverload = ({ code }) => !['denied', 'unplugged', 'in-use'].inclu
 
 /**
  * The rungs below `failed` that could get round `error`. Two webcams that overfill one USB bus report
- * themselves as in use, so that error is worth a smaller picture, but never the palm.
+ * themselves as in use, so that error is worth a smaller picture, but never the palm. Each timeout keeps the creator
+ * waiting, so after one only the lightest picture is tried.
  */
 export function rungsBelow (ladder, failed, error) {
   const below = ladder.slice(ladder.findIndex(rung => rung.palmLens === failed.palmLens && isSameQuality(rung.quality, failed.quality)) + 1)
+  if (error.code === 'timeout') return below.filter(rung => isSameQuality(rung.quality, ladder[ladder.length - 1].quality))
   if (isOverload(error)) return below
   return error.code === 'in-use' ? below.filter(rung => rung.palmLens === failed.palmLens) : []
 }

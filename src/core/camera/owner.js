@@ -1,5 +1,5 @@
 import { buffers } from 'redux-saga'
-import { actionChannel, call, put, select, take } from 'redux-saga/effects'
+import { actionChannel, call, delay, put, race, select, take } from 'redux-saga/effects'
 
 import { microphoneActions } from '@core/microphone/actions'
 import { microphoneService } from '@core/microphone/service'
@@ -12,15 +12,21 @@ import { MODES, whyUnsupported } from './modes'
 import { capDual } from './quality'
 import { getCamera, getRequest } from './selectors'
 import { cameraService } from './service'
-import { TIMEOUTS_MS, attempt } from './within'
+import { TIMEOUTS_MS, attempt, until } from './waits'
 
 // A camera that is lost again this soon after coming back is not reopened a third time.
 const RELAPSE_MS = 10000
 
+// An open that is overtaken is left to finish, as phones need, unless it has taken this long.
+const PATIENCE_MS = 1500
+
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b)
 
-function * isOvertaken (request) {
-  return !isSame(request, yield select(getRequest))
+const getIsOvertaken = (state, request) => !isSame(request, getRequest(state))
+
+function * loseInterest (request) {
+  yield delay(PATIENCE_MS)
+  yield call(until, state => getIsOvertaken(state, request))
 }
 
 function * release () {
@@ -58,9 +64,10 @@ function * openMode (mode, request, setback) {
   const ladder = ladderFor(mode, request, hardware[mode])
   let error = setback?.error
   let rungs = setback ? setback.rungsLeft(ladder) : ladder
-  while (rungs.length > 0 && !(yield call(isOvertaken, request))) {
+  while (rungs.length > 0 && !(yield select(getIsOvertaken, request))) {
     const [rung] = rungs
-    const outcome = yield call(attempt, TIMEOUTS_MS.open, signal => cameraService.open(rung, signal))
+    const [outcome] = yield race([call(attempt, TIMEOUTS_MS.open, signal => cameraService.open(rung, signal)), call(loseInterest, request)])
+    if (!outcome) break
     if (outcome.value) return { session: { ...outcome.value, asked: rung, isFallback: rung !== ladder[0] } }
     error = explain(outcome.error)
     rungs = rungsBelow(ladder, rung, error)
@@ -89,7 +96,7 @@ function * serve (request, held) {
   const modes = error ? [] : new Set([request.mode, before.liveMode, MODES.find(mode => !whyUnsupported(mode, hardware))].filter(Boolean))
   for (const mode of modes) {
     const outcome = yield call(openMode, mode, request, mode === before.liveMode ? setback : null)
-    if (yield call(isOvertaken, request)) return
+    if (yield select(getIsOvertaken, request)) return
     if (outcome.session) {
       if (before.loss) held.recoveredAt = Date.now()
       yield put(cameraActions.opened(mode, outcome.session, error && { mode: request.mode, error }))
@@ -103,7 +110,7 @@ function * serve (request, held) {
   }
 
   yield call(shutDown, held)
-  if (yield call(isOvertaken, request)) return
+  if (yield select(getIsOvertaken, request)) return
   yield put(cameraActions.failed(error))
   return request
 }

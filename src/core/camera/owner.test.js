@@ -64,6 +64,14 @@ describe('a switch', () => {
     expect(app.said()).toEqual([])
   })
 
+  test('does not make a newer tap wait out a camera that hangs', async () => {
+    openings({ code: 'hang' }, withBack)
+    await choose('back', 1000)
+    await choose('selfie', 500)
+    expect(shown()).toEqual({ wanted: 'selfie', live: 'selfie', running: ['front'] })
+    expect([app.get(getRecordBlock), app.said(), devices.breaches]).toEqual([null, [], []])
+  })
+
   test.each([['countdown', 1000], ['recording', 4000]])('is refused, with the reason, during the %s', async (phase, ms) => {
     await app.send(takeActions.record(), ms)
     expect(app.get(getTakePhase)).toBe(phase)
@@ -109,7 +117,7 @@ describe('a switch that fails', () => {
     ['hang', 'The camera did not respond.']
   ])('names the cause (%s), sounds, and offers a Retry that works', async (code, cause) => {
     openings({ code }, withBack)
-    await choose('back', 40000)
+    await choose('back', 18000)
     const [{ text, offer }] = app.notices()
     expect(text).toBe(`${cause} Using Selfie instead of Back.`)
     expect(devices.chimes).toEqual(['failed'])

@@ -2,6 +2,7 @@ import { call, delay, put, race, select, take } from 'redux-saga/effects'
 
 import { cameraActions } from '@core/camera/actions'
 import { getIsCameraWanted } from '@core/camera/selectors'
+import { until } from '@core/camera/waits'
 import { chimeActions } from '@core/chimes/actions'
 import { microphoneActions } from '@core/microphone/actions'
 import { noticeActions } from '@core/notices'
@@ -9,11 +10,6 @@ import { getSettings } from '@core/settings/selectors'
 
 import { takeActions } from './actions'
 import { STORAGE_LOW, getIsStorageLow } from './selectors'
-
-/** Waits until `selector` gives something, which may be at once. */
-export function * until (selector) {
-  while (!(yield select(selector))) yield take('*')
-}
 
 /** Waits for the screen to be left, or for a device to be lost. Gives the reason in a sentence. */
 export function * interruption () {
@@ -40,10 +36,7 @@ export function * countDown () {
   const { done, low } = yield race({
     cancelled: take(takeActions.STOP_ASKED),
     interrupted: call(interruption),
-    low: call(function * () {
-      yield call(until, getIsStorageLow)
-      return true
-    }),
+    low: call(until, getIsStorageLow),
     done: call(count)
   })
   if (low) {

@@ -1,7 +1,6 @@
 import { all, call, put, select } from 'redux-saga/effects'
 
 import { nominalFps, resolutionOf } from '@core/camera/quality'
-import { attempt } from '@core/camera/within'
 import { runJob } from '@core/engine'
 import { files } from '@core/files'
 import { Clip, changeStoredProject, getProject, saveProject, withoutLens } from '@core/projects'
@@ -11,7 +10,17 @@ import { takeActions } from './actions'
 import { withTake } from './edits'
 import { pathsOf } from './recording'
 
-const PROBE_TIMEOUT_MS = 30000
+/** The engine's word that the file is at fault. Any other error may pass. */
+export const isFaultOfFile = ({ code }) => code === 'undecodable'
+
+// A phone may end the engine's page while the app is in the background. The second try reaches its successor.
+function * probe (path, triesLeft = 1) {
+  try {
+    return { facts: yield call(runJob, 'probe', { path }) }
+  } catch (error) {
+    return triesLeft > 0 && !isFaultOfFile(error) ? yield call(probe, path, triesLeft - 1) : { error }
+  }
+}
 
 /** `{ facts }` for a file that plays, `{ error }` for one that does not, and `{}` where nothing was written. */
 function * inspect (path) {
@@ -20,8 +29,8 @@ function * inspect (path) {
     yield call(files.remove, path)
     return {}
   }
-  const { value, error } = yield call(attempt, PROBE_TIMEOUT_MS, () => runJob('probe', { path }))
-  return value?.durationMs > 0 ? { facts: value } : { error: error ?? { code: 'undecodable' } }
+  const found = yield call(probe, path)
+  return found.facts?.durationMs === 0 ? { error: { code: 'undecodable' } } : found
 }
 
 /** The take with what its files really hold. The first of them is its clock. */
@@ -38,14 +47,17 @@ function withFacts (take, playable) {
 }
 
 /**
- * Reads a journalled take's files. Gives `{ take, lostLens }` when at least one plays, and otherwise `{ error }`
- * if there is footage that would not play, or `{}` if there is none. No footage is ever deleted here.
+ * Reads a journalled take's files. Gives `{ take, lostLens }` when at least one plays, `{ error }` when there is
+ * footage that could not be read, and neither when there is none. No footage is ever deleted here.
  */
 export function * inspectTake (planned) {
   const paths = Object.entries(pathsOf(planned))
   const found = Object.entries(yield all(Object.fromEntries(paths.map(([lens, path]) => [lens, call(inspect, path)]))))
   const playable = found.flatMap(([lens, { facts }]) => facts ? [[lens, facts]] : [])
-  if (playable.length === 0) return found.find(([, { error }]) => error)?.[1] ?? {}
+  const errors = found.flatMap(([, { error }]) => error ?? [])
+  // A Dual take gives up a file only when the file itself is bad.
+  const passing = errors.find(error => !isFaultOfFile(error))
+  if (passing || playable.length === 0) return { error: passing ?? errors[0] }
 
   const lostLens = found.find(([, { facts }]) => !facts)?.[0]
   return { take: withFacts(lostLens ? withoutLens(planned, lostLens) : planned, playable), lostLens }

@@ -4,20 +4,16 @@ import { noticeActions } from '@core/notices'
 import { formatDuration } from '@core/utils'
 
 import { finishTake } from './finishing'
-import { describeLostLens, fileTake, inspectTake } from './footage'
+import { describeLostLens, fileTake, inspectTake, isFaultOfFile } from './footage'
 import { journal } from './journal'
 
 const UNPLAYABLE = 'A take was cut off when the app closed, and its file does not play. The file is kept with its reel.'
 
-// The engine's word that the file is at fault. After any other error the next launch tries again.
-const isFaultOfFile = ({ code }) => code === 'undecodable'
-
 export function * recoverTake (planned) {
   const { take, lostLens, error } = yield call(inspectTake, planned)
-  if (error) {
-    yield put(noticeActions.show(UNPLAYABLE))
-    if (!isFaultOfFile(error)) return
-  }
+  // Left in the journal, for the next launch.
+  if (error && !isFaultOfFile(error)) throw error
+  if (error) yield put(noticeActions.show(UNPLAYABLE))
   if (take) yield call(fileTake, take, 'interruption')
   yield call(journal.strike, planned)
   if (!take) return

@@ -1,7 +1,7 @@
 import { call, delay, fork, put, select, take, takeEvery } from 'redux-saga/effects'
 
 import { getIsCameraWanted } from '@core/camera/selectors'
-import { TIMEOUTS_MS, attempt } from '@core/camera/within'
+import { TIMEOUTS_MS, attempt, until } from '@core/camera/waits'
 import { chimeActions } from '@core/chimes/actions'
 import { files } from '@core/files'
 import { noticeActions } from '@core/notices'
@@ -9,7 +9,7 @@ import { palmActions } from '@core/palm/actions'
 
 import { takeActions } from './actions'
 import { deleteLastTake, doChores } from './chores'
-import { countDown, until } from './countdown'
+import { countDown } from './countdown'
 import { describeLostLens, fileTake, inspectTake } from './footage'
 import { journal } from './journal'
 import { recordTake } from './recording'

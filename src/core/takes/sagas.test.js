@@ -113,7 +113,7 @@ describe('nothing is lost', () => {
     await app.pass(4000)
     expect(app.get(getTakePhase)).toBe('recording')
     disk.freeBytes = 90e6
-    await app.pass(2000)
+    await app.pass(2100)
     expect(takes()).toHaveLength(1)
     expect(app.said()).toEqual(['Storage is almost full. The take is saved up to there.'])
 
@@ -168,6 +168,13 @@ describe('nothing is lost', () => {
     devices.behave = () => ({})
     await app.launch()
     expect((await app.stored()).takes.size).toBe(1)
+  })
+
+  test('a Dual take keeps both files when the engine dies while reading one', async () => {
+    await choose('dual')
+    let deaths = 1
+    devices.behave = name => name === 'probe' && deaths-- > 0 ? { code: 'engine-died' } : {}
+    expect((await app.recordTake()).mode).toBe('dual')
   })
 
   test('a recorder that never starts frees the camera and says why', async () => {

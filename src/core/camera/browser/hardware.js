@@ -28,7 +28,7 @@ async function listAllowedCameras () {
   const devices = await listDevices('videoinput')
   if (devices.length === 0) throw failure('unplugged', 'No camera was found.')
   if (devices.every(device => device.deviceId && device.label)) return devices
-  const track = await openTrack({ video: true })
+  const track = await openTrack({ video: { zoom: true } })
   try {
     return await listDevices('videoinput')
   } finally {
