@@ -2,7 +2,7 @@ import { cameraService } from './service'
 
 export { cameraActions } from './actions'
 export { EXPOSURE_RANGE } from './lenses'
-export { LENSES_OF, MODES, MODE_NAMES, NO_DUAL, whyUnsupported } from './modes'
+export { LENSES_OF, MODES, MODE_NAMES, NO_DUAL } from './modes'
 export { describeQuality } from './quality'
 export { cameraReducer } from './reducer'
 export {

@@ -13,5 +13,3 @@ const MISSING = { selfie: 'No front camera on this device', back: 'No back camer
 
 /** Why the device has no such mode, or null. Every mode is allowed until the hardware is known. */
 export const whyUnsupported = (mode, hardware) => hardware?.[mode].length === 0 ? MISSING[mode] : null
-
-export const modeOf = lenses => MODES.find(mode => LENSES_OF[mode].join() === lenses.join())

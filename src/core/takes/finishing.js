@@ -17,7 +17,7 @@ const AFTER_VOICE_MS = 150
 const SHORTEST_CLIP_MS = 500
 
 /** Where a take's clip ends: before the palm that stopped it, but after the last word. */
-export function keptUntil ({ durationMs, palmAtMs }, voiceEndMs) {
+function keptUntil ({ durationMs, palmAtMs }, voiceEndMs) {
   if (palmAtMs === null) return durationMs
   return Math.min(durationMs, Math.round(Math.max(palmAtMs - ARM_MS, voiceEndMs + AFTER_VOICE_MS, SHORTEST_CLIP_MS)))
 }

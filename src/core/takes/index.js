@@ -9,7 +9,6 @@ export {
   getIsStorageLow,
   getIsTakeRunning,
   getRecordBlock,
-  getStartedAt,
   getTakePhase,
   getTakes,
   getTakesLengthMs

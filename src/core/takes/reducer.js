@@ -5,7 +5,6 @@ import { takeActions } from './actions'
 const Takes = Record({
   phase: 'idle',
   secondsLeft: 0,
-  startedAt: null,
   elapsedMs: 0,
   limitMs: 0,
   freeBytes: Infinity
@@ -18,7 +17,7 @@ export function takesReducer (state = Takes(), { type, payload }) {
     case takeActions.STARTING:
       return state.merge({ phase: 'starting', secondsLeft: 0 })
     case takeActions.STARTED:
-      return state.merge(payload, { phase: 'recording', elapsedMs: 0 })
+      return state.merge({ phase: 'recording', limitMs: payload.limitMs })
     case takeActions.TICKED:
     case takeActions.STORAGE_MEASURED:
       return state.merge(payload)

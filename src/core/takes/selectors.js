@@ -22,9 +22,6 @@ export const getTakesLengthMs = state => getTakes(state).reduce((total, take) =>
 /** Seconds left, or 0 outside a countdown. */
 export const getCountdown = state => state.takes.secondsLeft
 
-/** The `Date.now()` at which the take began, or null. */
-export const getStartedAt = state => state.takes.startedAt
-
 export const getElapsedMs = state => state.takes.elapsedMs
 
 export const getIsNearLimit = state => getTakePhase(state) === 'recording' && state.takes.limitMs - getElapsedMs(state) <= WARNING_MS
