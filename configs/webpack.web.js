@@ -35,7 +35,7 @@ module.exports = ({ quick } = {}, { mode } = {}) => {
     plugins: [
       ...shared.plugins,
       new DefinePlugin({ global: 'globalThis', 'process.env.JEST_WORKER_ID': 'undefined' }),
-      new HtmlWebpackPlugin({ template: 'src/index.html' })
+      new HtmlWebpackPlugin({ template: 'src/index.html', favicon: 'src/icon.svg' })
     ],
     devServer: { host: '127.0.0.1', port: process.env.PORT ?? 8080, static: path.join(dist, 'web') }
   }

@@ -1,5 +1,3 @@
-import { cameraService } from './service'
-
 export { cameraActions } from './actions'
 export { EXPOSURE_RANGE } from './lenses'
 export { LENSES_OF, MODES, MODE_NAMES, NO_DUAL } from './modes'
@@ -22,5 +20,3 @@ export {
   getWantedMode
 } from './selectors'
 export { cameraSagas } from './sagas'
-
-export const HAS_SAMPLE_CAMERAS = 'useSamples' in cameraService

@@ -1,6 +1,6 @@
 import { call, fork, put, select, takeEvery } from 'redux-saga/effects'
 
-import { noticeActions } from '@core/notices'
+import { reporting } from '@core/notices'
 import { projectActions } from '@core/projects'
 
 import { historyActions, isEdit } from './actions'
@@ -15,11 +15,7 @@ function * loadHistory ({ payload: { project } }) {
 function * saveHistory () {
   const history = yield select(getHistory)
   if (!history.isLoaded || history.stack.isEmpty()) return
-  try {
-    yield call(historyService.save, history)
-  } catch (error) {
-    yield put(noticeActions.show(`This edit cannot be undone once the app is closed. ${error.message}`))
-  }
+  yield call(reporting, 'This edit cannot be undone once the app is closed.', historyService.save, history)
 }
 
 function * watchHistory () {

@@ -2,7 +2,7 @@ import { call, fork, put, select, takeEvery, takeLeading } from 'redux-saga/effe
 
 import { lifecycleActions } from '@core/lifecycle'
 import { navigationActions } from '@core/navigation'
-import { noticeActions } from '@core/notices'
+import { noticeActions, reporting } from '@core/notices'
 import { getSettings, settingsActions } from '@core/settings'
 import { newId } from '@core/utils'
 
@@ -13,13 +13,7 @@ import { SAVE_AT_ONCE, changeStoredProject, saveChanges, trySaving } from './sav
 import { getProject } from './selectors'
 import { projectService } from './service'
 
-const reporting = (lead, saga) => function * ({ payload }) {
-  try {
-    yield call(saga, payload)
-  } catch (error) {
-    yield put(noticeActions.show(`${lead} ${error.message}`))
-  }
-}
+const reported = (lead, saga) => ({ payload }) => reporting(lead, saga, payload)
 
 function * deleteProject ({ id }) {
   // Closed first, so that no later save brings it back.
@@ -76,11 +70,11 @@ function * dropIfBlank ({ payload: { screen } }) {
 }
 
 function * watchProjects () {
-  yield takeEvery(lifecycleActions.STARTED, reporting('Your reels could not be read.', listProjects))
+  yield takeEvery(lifecycleActions.STARTED, reported('Your reels could not be read.', listProjects))
   yield takeLeading(projectActions.NEW_REEL_ASKED, createProject)
-  yield takeLeading(projectActions.OPEN_ASKED, reporting('This reel could not be opened.', openProject))
-  yield takeEvery(projectActions.RENAME_ASKED, reporting('The name was not saved.', renameProject))
-  yield takeEvery(projectActions.DELETE_ASKED, reporting('The reel was not deleted.', deleteProject))
+  yield takeLeading(projectActions.OPEN_ASKED, reported('This reel could not be opened.', openProject))
+  yield takeEvery(projectActions.RENAME_ASKED, reported('The name was not saved.', renameProject))
+  yield takeEvery(projectActions.DELETE_ASKED, reported('The reel was not deleted.', deleteProject))
   yield takeEvery(projectActions.PROJECT_SAVED, rememberChoices)
   yield takeEvery(navigationActions.SCREEN_SHOWN, dropIfBlank)
   yield takeEvery(SAVE_AT_ONCE, trySaving)

@@ -1,6 +1,6 @@
 import { call, fork, put, select, takeEvery } from 'redux-saga/effects'
 
-import { noticeActions } from '@core/notices'
+import { noticeActions, reporting } from '@core/notices'
 import { records } from '@core/records'
 
 import { settingsActions } from './actions'
@@ -17,11 +17,7 @@ export function * loadSettings () {
 }
 
 function * saveSettings () {
-  try {
-    yield call(records.write, KEY, yield select(getSettings))
-  } catch (error) {
-    yield put(noticeActions.show(`Your settings were not saved. ${error.message}`))
-  }
+  yield call(reporting, 'Your settings were not saved.', records.write, KEY, yield select(getSettings))
 }
 
 function * watchSettings () {

@@ -3,7 +3,7 @@ import { actionChannel, call, put, select, take } from 'redux-saga/effects'
 
 import { lifecycleActions } from '@core/lifecycle'
 import { navigationActions } from '@core/navigation'
-import { noticeActions } from '@core/notices'
+import { noticeActions, reporting } from '@core/notices'
 import { getProject, projectActions } from '@core/projects'
 
 import { takeActions } from './actions'
@@ -27,14 +27,6 @@ export function * deleteLastTake () {
   yield put(takeActions.deleted(parts))
   yield put(projectActions.save())
   yield put(noticeActions.show(describeDeletion(parts), { label: 'Undo', action: takeActions.restore(parts.take.id) }))
-}
-
-function * reporting (lead, saga, ...args) {
-  try {
-    yield call(saga, ...args)
-  } catch (error) {
-    yield put(noticeActions.show(`${lead} ${error.message}`))
-  }
 }
 
 function * finishTakes () {

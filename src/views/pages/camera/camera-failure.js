@@ -5,7 +5,7 @@ import { Button } from '@components/button'
 import { EmptyState } from '@components/empty-state'
 import { cameraActions } from '@core/camera'
 
-import { SamplesButton } from './samples-button'
+import { SamplesButton } from './sample-controls'
 
 const WHY_PERMISSIONS = 'A reel needs both the camera and the microphone. What you record stays on this device.'
 

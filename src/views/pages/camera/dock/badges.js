@@ -2,14 +2,13 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { Button } from '@components/button'
-import { NO_DUAL, getLenses, getUsesSamples } from '@core/camera'
+import { NO_DUAL, getLenses } from '@core/camera'
 import { getSettings, settingsActions } from '@core/settings'
 import { STORAGE_LOW, getIsStorageLow, getIsTakeRunning } from '@core/takes'
 import { TARGET, space } from '@styles'
 
 import { Chip, PLATE } from '../chip'
-import { SamplePalmButton } from '../sample-palm-button'
-import { SamplesButton } from '../samples-button'
+import { SamplesButton, SamplesBadges } from '../sample-controls'
 import { getHasTakes, getLacksDual } from '../selectors'
 
 // Of the instruments, which run along the foot and up both sides.
@@ -40,13 +39,11 @@ function BetweenTakes () {
 export function Badges () {
   const isTakeRunning = useSelector(getIsTakeRunning)
   const isFocusLocked = useSelector(getIsFocusLocked)
-  const usesSamples = useSelector(getUsesSamples)
   return (
     <View style={styles.badges}>
       {isFocusLocked && <Chip loud role='status' icon='lock'>AE/AF LOCK</Chip>}
       {!isTakeRunning && <BetweenTakes />}
-      {usesSamples && <SamplePalmButton />}
-      {usesSamples && <Chip>Sample cameras</Chip>}
+      <SamplesBadges />
     </View>
   )
 }

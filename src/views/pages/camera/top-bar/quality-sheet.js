@@ -4,9 +4,10 @@ import { useDispatch, useSelector } from 'react-redux'
 import { Choice } from '@components/choice'
 import { Label } from '@components/label'
 import { Sheet } from '@components/sheet'
-import { Toggle } from '@components/toggle'
-import { HAS_SAMPLE_CAMERAS, cameraActions, getQualityOptions, getUsesSamples } from '@core/camera'
+import { cameraActions, getQualityOptions } from '@core/camera'
 import { space } from '@styles'
+
+import { SamplesToggle } from '../sample-controls'
 
 const FACETS = { resolution: 'Resolution', fps: 'Frame rate', hdr: 'Dynamic range' }
 
@@ -24,15 +25,12 @@ function Facet ({ name, options, onChange }) {
 export function QualitySheet ({ onClose }) {
   const dispatch = useDispatch()
   const options = useSelector(getQualityOptions)
-  const usesSamples = useSelector(getUsesSamples)
   return (
     <Sheet title='Quality' onClose={onClose}>
       {Object.entries(FACETS).map(([facet, name]) => (
         <Facet key={facet} name={name} options={options[facet]} onChange={value => dispatch(cameraActions.chooseQuality({ [facet]: value }))} />
       ))}
-      {HAS_SAMPLE_CAMERAS && (
-        <Toggle label='Use sample cameras' hint='Generated pictures and speech, for trying the app' value={usesSamples} onChange={isOn => dispatch(cameraActions.chooseSamples(isOn))} />
-      )}
+      <SamplesToggle />
     </Sheet>
   )
 }
