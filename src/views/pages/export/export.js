@@ -9,6 +9,7 @@ import { ReelPreview } from '@components/reel-preview'
 import { StayAwake } from '@components/stay-awake'
 import { useFileUri } from '@components/stored-image'
 import { exportActions, getExport } from '@core/exports'
+import { getFaceProgress } from '@core/look'
 import { navigationActions } from '@core/navigation'
 import { PageFrame } from '@layouts/page-frame'
 import { space } from '@styles'
@@ -19,10 +20,11 @@ import { Destinations } from './destinations'
 function Progress () {
   const dispatch = useDispatch()
   const progress = useSelector(state => getExport(state).progress)
+  const faceProgress = useSelector(getFaceProgress)
   return (
     <>
       <StayAwake />
-      <ProgressBar label='Exporting' value={progress} />
+      <ProgressBar label={faceProgress === null ? 'Exporting' : 'Finding faces'} value={faceProgress ?? progress} />
       <Label kind='small' colour='muted'>Keep the app open until it finishes.</Label>
       <Button label='Cancel' onPress={() => dispatch(exportActions.cancel())} />
     </>
