@@ -15,12 +15,15 @@ function faces (device, lens) {
   return mode ? mode === FACING[lens].mode : FACING[lens].label.test(device.label)
 }
 
-function cameraOf (device, lens) {
+// Chromium has a permission of its own for zoom, and refuses a request that names zoom without it.
+const mayZoom = () => navigator.permissions.query({ name: 'camera', panTiltZoom: true }).then(({ state }) => state === 'granted', () => false)
+
+function cameraOf (device, lens, zoom) {
   const { width, height, frameRate } = capabilitiesOf(device)
   const best = width?.max
     ? { resolution: resolutionOf(width.max, height.max), fps: nominalFps(frameRate?.max), hdr: false }
     : FULL_HD
-  return { deviceId: device.deviceId, facingMode: FACING[lens].mode, qualities: QUALITIES.filter(quality => isWithin(quality, best)) }
+  return { deviceId: device.deviceId, facingMode: FACING[lens].mode, zoom, qualities: QUALITIES.filter(quality => isWithin(quality, best)) }
 }
 
 // A browser hides its cameras' names and ids until one has been allowed.
@@ -42,7 +45,8 @@ export async function findCameras () {
   const front = devices.find(device => faces(device, 'front')) ?? devices.find(device => !faces(device, 'back')) ?? devices[0]
   const others = devices.filter(device => device !== front)
   const back = others.find(device => faces(device, 'back')) ?? others.at(-1)
-  return { front: cameraOf(front, 'front'), back: back && cameraOf(back, 'back') }
+  const zoom = await mayZoom()
+  return { front: cameraOf(front, 'front', zoom), back: back && cameraOf(back, 'back', zoom) }
 }
 
 /** The qualities of each mode. In Dual each camera gives what it can, up to what two software encoders keep up with. */

@@ -4,13 +4,13 @@ import { SHORT_SIDES, nominalFps, resolutionOf } from '../quality'
 import { openTrack, whyEnded } from './devices'
 import { screenOf } from './screen'
 
-const constraintsFor = ({ deviceId, facingMode }, { resolution, fps }) => ({
+const constraintsFor = ({ deviceId, facingMode, zoom }, { resolution, fps }) => ({
   deviceId: { exact: deviceId },
   facingMode,
   width: { ideal: SHORT_SIDES[resolution] * 16 / 9 },
   height: { ideal: SHORT_SIDES[resolution] },
   frameRate: { ideal: fps },
-  zoom: true
+  ...(zoom && { zoom })
 })
 
 function controlsOf (track, screen) {
