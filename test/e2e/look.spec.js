@@ -12,12 +12,6 @@ test('Clear Skin smooths the skin of a moving face in the export, and leaves the
   expectOnlySkinSmoothed(await frameWith(0), await frameWith(100), ([x, ...rest]) => [x + 100, ...rest])
 })
 
-test('Clear Skin changes nothing without a face', async ({ engine }) => {
-  const plan = await trackedPlan(engine, { back: makeVideo({ picture: 'color=0xcc9874:s=360x640,noise=c0s=20', seconds: 0.1 }) })
-  const [before, after] = [await exportedFrame(engine, plan, {}), await exportedFrame(engine, plan, { clearSkin: 100 })]
-  expect(after.rgb.equals(before.rgb)).toBe(true)
-})
-
 test('Reel Look adds colour, warmth and contrast to the export, and spares light and dark skin', async ({ engine }) => {
   const patches = { leaves: '5a8c64', shadow: '3c3c3c', highlight: 'c8c8c8', lightSkin: 'e8b89c', darkSkin: '543628' }
   const boxes = Object.values(patches).map((colour, row) => `drawbox=0:${128 * row}:360:128:0x${colour}:fill`)

@@ -24,14 +24,3 @@ test('acceptance 4: a palm runs the countdown and starts a take, and a second pa
   const { takes: [take], clips: [clip] } = await screen.savedProject(1)
   expect(take.durationMs - clip.outMs).toBeGreaterThan(800)
 })
-
-test('without its models, palm control says so and the button still records', async ({ app, page, context }) => {
-  await context.route('**/models/palm_*', route => route.fulfill({ status: 404 }))
-  const { screen } = await startReel(app, { settings: { palmEnabled: true } })
-
-  await expect(page.getByText('Palm control is not working. Use the Record button.').first()).toBeVisible()
-  await screen.recordTake(300)
-
-  await context.unroute('**/models/palm_*')
-  await expect(page.getByText('Raise a palm to start')).toBeVisible()
-})

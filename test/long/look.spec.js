@@ -19,6 +19,12 @@ async function expectSmoothedIn (engine, plan, move) {
   expectOnlySkinSmoothed(await exportedFrame(engine, plan, {}), await exportedFrame(engine, plan, { clearSkin: 100 }), move)
 }
 
+test('Clear Skin changes nothing without a face', async ({ engine }) => {
+  const plan = await trackedPlan(engine, { back: makeVideo({ picture: 'color=0xcc9874:s=360x640,noise=c0s=20', seconds: 0.1 }) })
+  const [before, after] = [await exportedFrame(engine, plan, {}), await exportedFrame(engine, plan, { clearSkin: 100 })]
+  expect(after.rgb.equals(before.rgb)).toBe(true)
+})
+
 test('Clear Skin works on a face at 45 % of the brightness', async ({ engine }) => {
   const front = makeFace({ seconds: SECONDS, filter: 'colorchannelmixer=rr=0.45:gg=0.45:bb=0.45', grain: 5 })
   await expectSmoothedIn(engine, await trackedPlan(engine, { front }))
