@@ -37,12 +37,14 @@ test('cleanup brings a soft voice to -14 LUFS, with peaks under -1 dB', async ({
 test('sound is decoded to its place against the picture, whatever the file', async ({ engine }) => {
   const beep = ['-f', 'lavfi', '-i', `${tone('0.5*between(t,2,2.3)')}:d=3`]
   const picture = ['-f', 'lavfi', '-i', 'color=s=64x64:d=3']
+  const hole = ['-af', "aselect='not(between(t,0.5,0.9))'"]
   const files = {
     'AAC at 44.1 kHz': [made('mov', ...beep, '-ar', 44100, '-c:a', 'aac'), 2000],
     'Opus in stereo': [made('mp4', ...beep, '-ac', 2, '-c:a', 'libopus'), 2000],
     WAV: [made('wav', ...beep, '-ar', 16000), 2000],
     'a late start': [made('mp4', ...picture, '-itsoffset', 0.25, ...beep, '-c:a', 'aac'), 2250],
-    'a hole': [made('mp4', ...beep, '-af', "aselect='not(between(t,0.5,0.9))'", '-c:a', 'aac'), 2000]
+    'a hole in AAC': [made('mp4', ...beep, ...hole, '-c:a', 'aac'), 2000],
+    'a hole in Opus': [made('mp4', ...beep, ...hole, '-c:a', 'libopus', '-frame_duration', 60), 2000]
   }
   for (const [name, [file, beepMs]] of Object.entries(files)) {
     await engine.run('speechWav', { takes: [putTake(engine, name, file)], path: 'speech.wav' })

@@ -7,6 +7,19 @@ import { openInput } from '../media'
 import { layOut } from './lay-out'
 import { RATE } from './samples'
 
+/** An Opus packet's first bytes give the length and the number of its frames (RFC 6716, section 3.1). */
+function opusLengthMs ([header, count]) {
+  const mode = header >> 3
+  const frameMs = mode < 12 ? [10, 20, 40, 60][mode % 4] : mode < 16 ? [10, 20][mode % 2] : [2.5, 5, 10, 20][mode % 4]
+  return frameMs * [1, 2, 2, count & 63][header & 3]
+}
+
+/** How much sound a packet holds. Its duration in an MP4 is only the time until the next, with any jitter or hole. */
+function lengthMsOf (packet, codec, { sampleRate }) {
+  if (codec === 'opus') return opusLengthMs(packet.data)
+  return 1000 * (codec === 'aac' ? 1024 / sampleRate : packet.duration)
+}
+
 async function copyPackets (track, signal) {
   const codec = await track.getCodec()
   const decoderConfig = await track.getDecoderConfig()
@@ -15,14 +28,17 @@ async function copyPackets (track, signal) {
   output.addAudioTrack(source)
   await output.start()
 
-  const timesMs = []
+  const packets = []
+  let joinedMs = 0
   for await (const packet of new EncodedPacketSink(track).packets()) {
     signal?.throwIfAborted()
-    timesMs.push(packet.timestamp * 1000)
-    await source.add(packet.clone({ timestamp: Math.max(0, packet.timestamp - timesMs[0] / 1000) }), { decoderConfig })
+    const lengthMs = lengthMsOf(packet, codec, decoderConfig)
+    packets.push({ timeMs: packet.timestamp * 1000, lengthMs, joinedMs })
+    await source.add(packet.clone({ timestamp: joinedMs / 1000, duration: lengthMs / 1000 }), { decoderConfig })
+    joinedMs += lengthMs
   }
   await output.finalize()
-  return { file: output.target.buffer, timesMs }
+  return { file: output.target.buffer, packets }
 }
 
 function toMono (buffer) {
@@ -45,9 +61,9 @@ export async function decodeSamples (host, path, signal) {
     const track = await input.getPrimaryAudioTrack()
     if (!track || !await new EncodedPacketSink(track).getFirstPacket()) return new Float32Array()
     if (!await track.getCodec()) refuse()
-    const { file, timesMs } = await copyPackets(track, signal)
+    const { file, packets } = await copyPackets(track, signal)
     const buffer = await new OfflineAudioContext(1, 1, RATE).decodeAudioData(file).catch(refuse)
-    return layOut(toMono(buffer), timesMs)
+    return layOut(toMono(buffer), packets)
   } finally {
     input.dispose()
   }

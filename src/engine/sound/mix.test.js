@@ -111,6 +111,13 @@ test('a take with no sound is silent', async () => {
   expect(peakOf(await mixed(new Float32Array(), [{ inMs: 0, outMs: 100, speed: 2 }], { cleanup: true }))).toBeLessThan(1e-9)
 })
 
+test('two engines can write the same sound file at once, where a move does not replace', async () => {
+  const host = createHost()
+  const move = (from, to) => host.files.has(to) ? Promise.reject(new Error('exists')) : host.move(from, to)
+  await Promise.all([1, 2].map(() => writeSoundFile({ ...host, move }, 'take', tone(220, 200))))
+  expect([...host.files.keys()]).toEqual(['take'])
+})
+
 test('a sound file that could not be finished leaves nothing behind', async () => {
   const host = createHost()
   const write = (path, bytes, position) => position > 100 ? Promise.reject(new Error('full')) : host.write(path, bytes, position)

@@ -29,7 +29,10 @@ export async function writeSoundFile (host, soundPath, samples) {
     for (let at = 0; at < length; at += PIECE) {
       await host.write(draft, toPcm(samples.subarray(at, at + PIECE)), samplesAt(length) + at * 2)
     }
-    if (!await host.exists(soundPath)) await host.move(draft, soundPath)
+    await host.move(draft, soundPath)
+  } catch (error) {
+    // An iPhone refuses to move onto a file, which here means that the other engine finished first.
+    if (!await host.exists(soundPath)) throw error
   } finally {
     if (await host.exists(draft)) await host.remove(draft)
   }
