@@ -46,8 +46,8 @@ function createScreen (lens) {
       if (video.srcObject?.getVideoTracks()[0] !== track) return
       if (holdFrame && track.readyState === 'live' && video.readyState >= video.HAVE_CURRENT_DATA) {
         const frame = new VideoFrame(video)
-        // Copied once the next camera has been asked for, so that the two overlap.
-        queueMicrotask(() => hold(frame))
+        // Copied just before the next paint, by when the next camera is already opening.
+        requestAnimationFrame(() => hold(frame))
       }
       video.srcObject = null
     },
