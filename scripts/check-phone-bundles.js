@@ -8,17 +8,22 @@ const { root } = require('./lib/programs')
 // The engine reaches a phone as an asset, for the WebView.
 const BROWSER_ONLY = /^(src\/engine|test)\/|^src\/.*\/(browser\/|samples\/|.*\.worker\.js)|^node_modules\/(react-dom|react-native-web|mediabunny|@mediabunny|@litertjs)\//
 
+const PLATFORMS = ['ios', 'android']
+
+const read = name => readFileSync(path.join(root, 'dist/phone', name), 'utf8')
+
 function sourcesOf (platform) {
-  const { sources, sourcesContent } = JSON.parse(readFileSync(path.join(root, `dist/phone/${platform}.js.map`), 'utf8'))
+  const { sources, sourcesContent } = JSON.parse(read(`${platform}.js.map`))
   return sources.map((source, index) => [path.relative(root, path.resolve(root, source)), sourcesContent[index]])
 }
 
-const bundled = [...new Map([...sourcesOf('ios'), ...sourcesOf('android')])]
+const bundled = [...new Map(PLATFORMS.flatMap(sourcesOf))]
 const own = bundled.filter(([file]) => /^(src\/.*|index)\.js$/.test(file))
 
 const faults = [
   ...own.length === 0 ? ['The source maps name none of the app’s files'] : [],
   ...bundled.filter(([file]) => BROWSER_ONLY.test(file)).map(([file]) => `${file} is for the browser, but a phone bundle holds it`),
+  ...PLATFORMS.filter(platform => read(`${platform}.js`).includes('Use sample cameras')).map(platform => `The ${platform} bundle offers the sample cameras`),
   ...own.flatMap(([file, code]) => findMissing(code).map(({ name, line }) => `${file}:${line} uses ${name}, which a phone lacks`))
 ]
 

@@ -14,14 +14,19 @@ import { makeVideo } from '../support/media'
 import { launch, pause, sees, until } from '../support/phone/app'
 import { rows } from '../support/phone/async-storage'
 import { disk } from '../support/phone/disk'
+import { uiThreadFaults } from '../support/phone/ui-thread'
 import { webViews } from '../support/phone/webview'
 import { evenLine, seedProject } from '../support/seed'
 
 jest.mock('@core/palm/watcher', () => require('../support/phone/blind-watcher'))
+jest.mock('react-native-reanimated', () => require('../support/phone/ui-thread').watchHooks('react-native-reanimated'))
+jest.mock('react-native-gesture-handler', () => require('../support/phone/ui-thread').watchHooks('react-native-gesture-handler'))
 jest.mock('../support/source', () => ({}))
 
 const accessibility = readFileSync(require.resolve('react-native/Libraries/Components/View/ViewAccessibility'), 'utf8')
 const ROLES = accessibility.match(/export type Role =([^;]+)/)[1].match(/\w+/g)
+// The native side throws on a fraction.
+const WHOLE_NUMBERS = ['aria-valuemin', 'aria-valuemax', 'aria-valuenow']
 
 // These leave the screen, or start work that has a test of its own.
 const NOT_PRESSED = /^(Go back|Close camera|Next|New Reel|Record|Delete|Start export|Generate|Use my script|Captions|Export)/
@@ -32,12 +37,13 @@ const isHost = ({ type }) => typeof type === 'string'
 const textOf = node => typeof node === 'string' ? node : node.children.map(textOf).join('')
 const labelOf = node => node.props['aria-label'] ?? node.props.accessibilityLabel ?? textOf(node)
 
-function faultsOf ({ type, props: { style, role }, children }) {
+function faultsOf ({ type, props: { style, role, ...props }, children }) {
   const styles = Object.entries(StyleSheet.flatten(style) ?? {})
   const faultsIn = child => typeof child !== 'string' ? faultsOf(child) : type === 'Text' || child === '' ? [] : `"${child}" is outside a Text`
   return [
     ...styles.filter(([name]) => !(name in styleAttributes)).map(([name]) => `the style ${name} is unknown`),
     ...styles.filter(([, value]) => /^(NaN|-?Infinity|[\d.]+(px|r?em|v[hw]))$/.test(value)).map(([name, value]) => `${name} is ${value}`),
+    ...WHOLE_NUMBERS.filter(name => !Number.isInteger(props[name] ?? 0)).map(name => `${name} is ${props[name]}`),
     ...role && !ROLES.includes(role) ? [`the role ${role} is unknown`] : [],
     ...children?.flatMap(faultsIn) ?? []
   ]
@@ -101,5 +107,5 @@ test.each(Object.keys(SCREENS))('%s draws only what a phone can, whichever of it
   }
 
   expect(pressed.size).toBeGreaterThan(0)
-  expect([[...faults], complaints.mock.calls]).toEqual([[], []])
+  expect([...faults, ...uiThreadFaults, ...complaints.mock.calls]).toEqual([])
 })
