@@ -5,8 +5,10 @@ const path = require('node:path')
 const { useEffect, useId, useImperativeHandle, useRef } = require('react')
 const { Platform } = require('react-native')
 
+let host = null
+
 // Playwright refuses to load where it finds Jest's variable.
-const host = fork(path.join(__dirname, 'chromium-host.js'), { env: { ...process.env, JEST_WORKER_ID: undefined }, execArgv: [] })
+const startHost = () => fork(path.join(__dirname, 'chromium-host.js'), { env: { ...process.env, JEST_WORKER_ID: undefined }, execArgv: [] })
 
 function WebView ({ ref, source, onMessage }) {
   const id = useId()
@@ -16,6 +18,7 @@ function WebView ({ ref, source, onMessage }) {
   useImperativeHandle(ref, () => ({ postMessage: text => host.send({ id, platform: Platform.OS, text }) }), [id])
   useEffect(() => {
     const hear = message => message.id === id && listener.current({ nativeEvent: { data: message.data } })
+    host ??= startHost()
     host.on('message', hear).send({ id, source })
     return () => { host.off('message', hear).send({ id }) }
   }, [id, source])
@@ -23,6 +26,7 @@ function WebView ({ ref, source, onMessage }) {
 }
 
 async function closeChromium () {
+  if (!host) return
   host.disconnect()
   await once(host, 'exit')
 }
