@@ -114,7 +114,7 @@ test('a script, three modes, captions and an export reach Photos, and the reel i
 
   await app.quit()
   app = launch()
-  await press(/3 takes/)
+  await press(/Untitled reel/)
   await control('Export')
   expect(getProject(app.store.getState()).captionLines.toJS()).toEqual(captionLines.toJS())
   expect([complaints.mock.calls, cameras.crashes]).toEqual([[], []])

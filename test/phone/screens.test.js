@@ -70,6 +70,7 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   complaints = jest.spyOn(console, 'error').mockClear()
+  uiThreadFaults.clear()
   app = launch()
   await sees(project.title)
 })

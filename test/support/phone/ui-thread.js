@@ -2,8 +2,8 @@
 // kills the app. Jest and the browser have one thread and allow it.
 const uiThreadFaults = new Set()
 
-// The Jest build of react-native-worklets has plain functions here.
-const SCHEDULERS = ['scheduleOnRN', 'scheduleOnUI']
+// These are worklets on a phone, but Jest loads their libraries' browser versions.
+const WORKLETS_ON_A_PHONE = ['scheduleOnRN', 'scheduleOnUI', 'cancelAnimation']
 
 const isWorklet = value => typeof value === 'function' && '__workletHash' in value
 
@@ -13,7 +13,7 @@ function inspect ({ __closure: closure = [], __initData: { code, location } }, s
   for (const [index, value] of closure.entries()) {
     const name = code.match(/let\[(.*?)\]=this\.__closure/)[1].split(',')[index]
     if (isWorklet(value)) inspect(value, seen)
-    else if (typeof value === 'function' && !SCHEDULERS.includes(name) && new RegExp(`[^.\\w]${name}\\(`).test(code)) {
+    else if (typeof value === 'function' && !WORKLETS_ON_A_PHONE.includes(name) && new RegExp(`[^.\\w]${name}\\(`).test(code)) {
       uiThreadFaults.add(`A worklet in ${location} calls ${name}, which is not one`)
     }
   }
