@@ -1,5 +1,4 @@
-import { buffers, channel } from 'redux-saga'
-import { call, put, takeEvery } from 'redux-saga/effects'
+import { call, put } from 'redux-saga/effects'
 
 import { callService, speechService, timingService } from '@core/ai'
 import { runJob } from '@core/engine'
@@ -8,7 +7,7 @@ import { readAccount } from '@core/keys'
 import { matchWords } from '@core/speech/match'
 import { placeInTakes } from '@core/speech/placement'
 import { textOf, wordsOf } from '@core/speech/word-times'
-import { newId } from '@core/utils'
+import { newId, relaying } from '@core/utils'
 
 import { captionActions } from './actions'
 import { linesOf, requireLatin, soundOf } from './take-lines'
@@ -30,17 +29,6 @@ function splitIntoUploads (takes) {
     roomMs -= take.durationMs
   }
   return uploads
-}
-
-/** Runs the effect that `start(report)` makes, and dispatches the actions that its callbacks pass to `report`. */
-function * relaying (start) {
-  const reports = channel(buffers.sliding(1))
-  try {
-    yield takeEvery(reports, function * (action) { yield put(action) })
-    return yield start(reports.put)
-  } finally {
-    reports.close()
-  }
 }
 
 const uploadReport = share => share < 1 ? captionActions.advanced('uploading', share) : captionActions.advanced('transcribing')

@@ -1,4 +1,3 @@
-import { buffers, channel } from 'redux-saga'
 import { call, fork, put, race, select, take, takeEvery, takeLatest } from 'redux-saga/effects'
 
 import { runJob } from '@core/engine'
@@ -9,7 +8,7 @@ import { navigationActions } from '@core/navigation'
 import { noticeActions } from '@core/notices'
 import { previewActions } from '@core/preview'
 import { getPlan, getProject } from '@core/projects'
-import { failure, formatBytes } from '@core/utils'
+import { failure, formatBytes, relaying } from '@core/utils'
 
 import { exportActions } from './actions'
 import { watchCover } from './cover'
@@ -36,13 +35,10 @@ function * checkSpace () {
 }
 
 function * encode (path) {
-  const reports = channel(buffers.sliding(1))
-  yield takeEvery(reports, function * (progress) { yield put(exportActions.progressed(progress)) })
   const { resolution } = yield select(getExport)
   const args = { plan: yield select(getPlan), resolution, coverTimeMs: yield select(getCoverTimeMs), path }
   // In whole per cents, so that most reports change nothing.
-  yield call(runJob, 'exportReel', args, progress => reports.put(Math.floor(progress * 100) / 100))
-  reports.close()
+  yield call(relaying, report => call(runJob, 'exportReel', args, share => report(exportActions.progressed(Math.floor(share * 100) / 100))))
 }
 
 function * exportReel () {

@@ -12,6 +12,8 @@ export const FONTS = [
   { id: 'bebas-neue', label: 'Bebas Neue' }
 ]
 
+export const FONT_OPTIONS = FONTS.map(({ id, label }) => ({ value: id, label }))
+
 export const CAPTION_STYLES = [
   { id: 'pop', label: 'Pop' },
   { id: 'box', label: 'Box' },

@@ -7,14 +7,12 @@ import { Choice } from '@components/choice'
 import { Swatches } from '@components/swatches'
 import { overlayActions } from '@core/overlays'
 import { getPlayheadMs } from '@core/preview'
-import { FONTS } from '@core/reel/fonts'
+import { FONT_OPTIONS } from '@core/reel/fonts'
 import { formatTenths } from '@core/utils'
 
 import { Panel, Row, Shelf } from './panel'
 import { TextSheet } from './text-sheet'
 import { Tool, ToolRow } from './tool-row'
-
-const FONT_OPTIONS = FONTS.map(({ id, label }) => ({ value: id, label }))
 
 export function OverlayTools ({ item: { id, text }, open, onClose }) {
   const dispatch = useDispatch()
