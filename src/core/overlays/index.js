@@ -1,5 +1,5 @@
 export { overlayActions } from './actions'
 export { overlayEdits } from './edits'
-export { keepInFrame, textFault } from './rules'
+export { keepInFrame, textFault, tidyText } from './rules'
 export { overlaySagas } from './sagas'
 export { getOverlayRefusal, getOverlays } from './selectors'

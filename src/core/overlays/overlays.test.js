@@ -64,3 +64,23 @@ test('a reel without footage takes no text', () => {
   reel.run(overlayActions.add('Hi'))
   expect(reel.notices()).toEqual(['Record a take before adding text.'])
 })
+
+test('a text whose footage is trimmed away keeps its length', () => {
+  const reel = open({ a: 30000 })
+  reel.run(overlayActions.add('Hook'), overlayActions.add('Follow me', 27000))
+  reel.run(timelineActions.trim('a-clip', 'inMs', 4000), timelineActions.trim('a-clip', 'outMs', 24000))
+  expect(reel.select(getOverlays).map(({ startMs, endMs }) => [startMs, endMs])).toEqual([[0, 3000], [17000, 20000]])
+})
+
+test('a new text does not cover one that shows at the same time', () => {
+  const reel = open({ a: 9000 })
+  reel.run(overlayActions.add('One'), overlayActions.add('Two', 1000), overlayActions.add('Later', 5000))
+  expect(reel.select(getOverlays).map(({ y }) => y)).toEqual([0.2, 0.32, 0.2])
+})
+
+test('pasted text loses its empty rows and unseen characters, and keeps its emoji whole', () => {
+  const reel = open({ a: 5000 })
+  reel.run(overlayActions.add('\uFEFFDay\u00A0\t1\r\n\r\n\r\nनमस्ते\u0000 👨‍👩‍👧\u2028bye'), overlayActions.add('\u200B'))
+  expect(reel.select(getOverlays).map(({ text }) => text)).toEqual(['Day 1\nनमस्ते 👨‍👩‍👧\nbye'])
+  expect(reel.notices()).toEqual(['Type the text to show.'])
+})

@@ -46,11 +46,14 @@ export function anchorTime ({ clipsByTake, takeIds, durationMs }, { takeId, atMs
   return toReelTime(nearest, atMs)
 }
 
-/** The reel times between two anchors. If edits left nothing between them, it lasts for the rest of its first clip. */
+/** The reel times between two anchors. If edits left nothing between them, it keeps its length, within its first clip. */
 export function anchorSpan (timeline, start, end) {
   const startMs = anchorTime(timeline, start)
   const endMs = anchorTime(timeline, end, 'end')
   if (endMs > startMs) return { startMs, endMs }
   const clip = clipAt(timeline.clips, startMs)
-  return { startMs: startMs < clip.endMs ? startMs : clip.startMs, endMs: clip.endMs }
+  const lengthMs = start.takeId === end.takeId && end.atMs > start.atMs ? (end.atMs - start.atMs) / clip.speed : Infinity
+  return startMs < clip.endMs
+    ? { startMs, endMs: Math.min(startMs + lengthMs, clip.endMs) }
+    : { startMs: Math.max(clip.endMs - lengthMs, clip.startMs), endMs: clip.endMs }
 }

@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { clipboardActions } from '@core/clipboard'
 import { navigationActions } from '@core/navigation'
-import { overlayActions } from '@core/overlays'
+import { overlayActions, tidyText } from '@core/overlays'
 import { getProject } from '@core/projects'
 import { getDraft, getTranscript, getWriter, writerActions } from '@core/writer'
 
@@ -18,7 +18,7 @@ export function WriterPage () {
       hasTranscript={useSelector(getTranscript) !== ''}
       isWriting={isWriting}
       error={error}
-      isOnVideo={hook => overlays.some(({ text }) => text === hook)}
+      isOnVideo={hook => overlays.some(({ text }) => text === tidyText(hook))}
       onGenerate={() => dispatch(writerActions.generate())}
       onCancel={() => dispatch(writerActions.cancel())}
       onCopy={text => dispatch(clipboardActions.copy(text))}
