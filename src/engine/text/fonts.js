@@ -2,11 +2,11 @@ const loading = new Map()
 
 const familyOf = font => `reel-${font}`
 
-/** The value for `ctx.font`. Emoji and other scripts fall through to the system's fonts. */
-export const fontAt = (font, sizePt) => `${sizePt}px "${familyOf(font)}", sans-serif`
+/** The value for `ctx.font`. Emoji and other scripts fall through to the system's fonts, in bold to match ours. */
+export const fontAt = (font, sizePt) => `bold ${sizePt}px "${familyOf(font)}", sans-serif`
 
 async function addFont (host, font) {
-  const face = new FontFace(familyOf(font), await host.asset(`fonts/${font}.ttf`))
+  const face = new FontFace(familyOf(font), await host.asset(`fonts/${font}.ttf`), { weight: 'bold' })
   const { fonts } = globalThis.document ?? globalThis
   fonts.add(await face.load())
 }

@@ -72,8 +72,10 @@ export function layOut (ctx, words, setting, frame) {
   const top = keepInside(y, rows.length * rowHeight, frame.height) - rows.length * rowHeight / 2
   const baselineDrop = ctx.measureText('H').actualBoundingBoxAscent / 2
 
-  const placedRows = rows.map((row, at) => ({ ...row, x: centreX - row.width / 2, y: top + (at + 0.5) * rowHeight }))
-  const pieces = placedRows.flatMap(row =>
-    row.pieces.map(piece => ({ ...piece, x: row.x + piece.offset, y: row.y, baseline: row.y + baselineDrop })))
+  const placedRows = rows.map((row, at) => {
+    const middle = top + (at + 0.5) * rowHeight
+    return { ...row, x: centreX - row.width / 2, y: middle, baseline: middle + baselineDrop }
+  })
+  const pieces = placedRows.flatMap(row => row.pieces.map(piece => ({ ...piece, x: row.x + piece.offset, y: row.y, baseline: row.baseline })))
   return { size, rowHeight, rows: placedRows, pieces }
 }

@@ -11,7 +11,11 @@ export function drawOverlay (ctx, { text, x, y, font, colour }, frame) {
   if (words.length === 0) return
 
   const setting = { ...OVERLAY_TEXT, ...SPACING, font, x: x * frame.width, y: y * frame.height }
-  const { rows, pieces, size, rowHeight } = layOut(ctx, words, setting, frame)
+  const { rows, size, rowHeight } = layOut(ctx, words, setting, frame)
   plates(ctx, rows, isLight(colour) ? INK : WHITE, { padding: size * SPACING.bleedEm, height: rowHeight * 1.2, radius: size * 0.3 })
-  for (const piece of pieces) fill(ctx, piece, colour)
+  // A row is drawn in one go, so that the words of a right-to-left script come in their own order.
+  for (const { pieces, x, width, baseline } of rows) {
+    const text = pieces.map(piece => piece.text).join(' ')
+    fill(ctx, { text, x: x + (width - ctx.measureText(text).width) / 2, baseline }, colour)
+  }
 }

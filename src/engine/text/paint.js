@@ -1,6 +1,8 @@
 export const WHITE = '#FFFFFF'
 export const INK = '#111111'
 
+const WITHOUT_EMOJI = /(?:(?!\u200D|\uFE0F|\p{Emoji_Presentation}|\p{Extended_Pictographic}\uFE0F).)+/gu
+
 export function isLight (hex) {
   const [red, green, blue] = [1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16))
   return 0.299 * red + 0.587 * green + 0.114 * blue > 140
@@ -15,7 +17,10 @@ export function fill (ctx, { text, x, baseline }, colour) {
 export function outline (ctx, { text, x, baseline }, colour, thickness, drop = 0) {
   ctx.strokeStyle = colour
   ctx.lineWidth = 2 * thickness
-  ctx.strokeText(text, x, baseline + drop)
+  // A colour emoji has no outline: stroking one paints a second copy of it.
+  for (const { 0: letters, index } of text.matchAll(WITHOUT_EMOJI)) {
+    ctx.strokeText(letters, index > 0 ? x + ctx.measureText(text.slice(0, index)).width : x, baseline + drop)
+  }
 }
 
 /** Rounded plates behind `spans` ({ x, y, width }), as one shape so that a see-through colour does not double up. */

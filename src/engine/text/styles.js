@@ -3,6 +3,7 @@ import { FRAME_WIDTH_PT } from '@core/reel/fonts'
 import { INK, WHITE, fill, isLight, outline, plates, posed } from './paint'
 
 const SHADE = 'rgba(0, 0, 0, 0.6)'
+const EDGE = 'rgba(0, 0, 0, 0.85)'
 const BAND = 'rgba(0, 0, 0, 0.72)'
 const DIMMED = '#C4C4C4'
 const ENTRANCE_MS = 140
@@ -46,7 +47,7 @@ const box = {
   bleedEm: 0.25,
   draw (ctx, { pieces, size, rowHeight }, colour, spoken) {
     for (const piece of pieces.filter(({ index }) => index !== spoken.index)) {
-      outline(ctx, piece, SHADE, size * 0.06, size * 0.02)
+      outline(ctx, piece, EDGE, size * 0.07, size * 0.02)
       fill(ctx, piece, WHITE)
     }
     for (const piece of pieces.filter(({ index }) => index === spoken.index)) {
@@ -84,7 +85,7 @@ const minimal = {
   bleedEm: 0.1,
   draw (ctx, { pieces, size }, colour, spoken) {
     for (const piece of pieces) {
-      outline(ctx, piece, SHADE, size * 0.05, size * 0.02)
+      outline(ctx, piece, EDGE, size * 0.065, size * 0.02)
       fill(ctx, piece, piece.index > spoken.index ? DIMMED : WHITE)
       if (piece.index !== spoken.index) continue
       const underline = { x: piece.x, y: piece.baseline + size * 0.33, width: piece.width * (0.4 + 0.6 * entrance(spoken)) }
