@@ -34,6 +34,7 @@ test.each([
   expect([startMs, app.get(getPlayheadMs), app.get(getIsPlaying)]).toEqual([1000, 1000, false])
   expect(durationMs / 1000).toBeCloseTo(2, 0)
   expect(await settled(files.size(path))).toBeGreaterThan(0)
+  expect(await settled(files.exists(path.replace('.wav', '.json')))).toBe(false)
 })
 
 test('leaving while the microphone opens records nothing', async () => {

@@ -33,7 +33,7 @@ function Workspace ({ isRecording }) {
           <OverlayHandles selectedId={id} onPick={picked => picked !== id && open('overlay', picked)} />
         </ReelPreview>
       </View>
-      <View {...lock}>
+      <View {...lock} style={[lock.style, isRecording && styles.dimmed]}>
         <Transport />
         {tool !== 'look' && <Timeline selectedId={id} onPickClip={toggleClip} />}
       </View>
@@ -66,5 +66,6 @@ export function EditorPage () {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, paddingTop: space.s, paddingHorizontal: space.l },
-  locked: { pointerEvents: 'none' }
+  locked: { pointerEvents: 'none' },
+  dimmed: { opacity: 0.6 }
 })
