@@ -91,6 +91,55 @@ test('a voiceover starts at the playhead, ends with the reel, ducks the take to 
   expect(await storedFiles()).toContain((await saved())[0].fileUri.split('/').pop())
 })
 
+test('a voiceover that a kill cuts off is back when its reel is next opened, and only once', async ({ app, page }) => {
+  const editor = await open(app, { takes: [{ front: makeVideo({ sound: 'sine=300', seconds: 8 }) }] })
+  const saved = async () => (await app.readProject()).audio.voiceovers
+  await editor.step(2)
+  await editor.press('Sound', 'Record voiceover')
+  await expect.poll(async () => (await page.locator('[role=timer]').innerText()).slice(0, 4), { intervals: [100] }).toMatch(/0:0[4-6]/)
+  await app.quit()
+
+  await app.openReel('Test reel')
+  await expect(page.getByText('An unfinished voiceover was recovered.')).toBeVisible()
+  await expect.poll(saved).toMatchObject([{ start: { atMs: 1000 } }])
+  await editor.press('Export')
+  expect(amplitudeOf(readSound((await editor.exportAndSave()).file), VOICE_HZ, 2000)).toBeGreaterThan(0.01)
+
+  await app.openReel('Test reel')
+  await expect.poll(async () => (await app.list(`projects/${editor.project.id}/voiceovers`)).join()).not.toContain('.json')
+  expect(await saved()).toHaveLength(1)
+})
+
+test('the keyboard, Move and the search for pauses bring their part of the reel to a playhead that stays in the middle', async ({ app, page }) => {
+  const front = makeVideo({ sound: "aevalsrc='0.3*sin(2*PI*220*t)*not(between(t,9,10.5))':s=48000", seconds: 12, width: 90, height: 160 })
+  const editor = await open(app, { takes: [{ front, clips: [{ inMs: 0, outMs: 4500 }, { inMs: 4500, outMs: 12000 }] }] })
+  const { x } = await editor.slider('Playhead').boundingBox()
+
+  await editor.clip(1).focus()
+  await page.keyboard.press('Tab')
+  await expect.poll(editor.playheadMs).toBe(4500)
+  await page.keyboard.press('Enter')
+  await editor.slider('Trim end').focus()
+  await expect(editor.slider('Trim end')).toBeInViewport()
+  expect((await editor.slider('Playhead').boundingBox()).x).toBe(x)
+
+  await editor.press('Move', 'Move earlier')
+  await expect.poll(editor.playheadMs).toBe(0)
+  await editor.press('Close Move', 'Done', 'Pauses')
+  await expect(page.getByTestId('pause')).toBeInViewport()
+})
+
+test('a right-to-left text keeps the order of its words', async ({ app, page }) => {
+  const editor = await open(app, { takes: [{ front: makeVideo({ picture: 'color=0x303050', seconds: 1 }) }] })
+  await editor.press('Text', 'Add text')
+  await page.getByRole('textbox', { name: 'Overlay text' }).fill('םםםם ייייייי')
+  await editor.press('Save text', 'Export')
+  const ink = pixelsIn(readFrame((await editor.exportAndSave()).file, 500, 540, 960)).filter(([red]) => red > 200)
+  const lowest = Math.max(...ink.map(pixel => pixel[4]))
+  // Only the first word's letters reach down to the baseline.
+  expect(mean(ink.filter(pixel => pixel[4] > lowest - 0.004).map(pixel => pixel[3]))).toBeGreaterThan(0.52)
+})
+
 test('a voiceover without the microphone says why, and leaves the Editor usable', async ({ app, page }) => {
   await page.addInitScript(() => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('Permission denied', 'NotAllowedError'))

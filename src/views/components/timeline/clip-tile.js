@@ -26,7 +26,7 @@ function useTapOnly (onTap) {
 }
 
 /** Its other props are the placed clip's fields, so that an edit redraws only the clips that it moved. */
-export const ClipTile = memo(function ClipTile ({ number, thumbnailPath, view: { scale, fromMs, toMs }, onPick, ...clip }) {
+export const ClipTile = memo(function ClipTile ({ number, thumbnailPath, view: { scale, fromMs, toMs }, onPick, reveal, ...clip }) {
   const tone = useTone()
   const uri = useFileUri(thumbnailPath)
   const tap = useTapOnly(() => onPick(clip.id))
@@ -35,7 +35,7 @@ export const ClipTile = memo(function ClipTile ({ number, thumbnailPath, view: {
   // A clip can be many screens long, so only the pictures in view are drawn.
   const pictures = uri ? multiplesOf(PICTURE_WIDTH, (fromMs - clip.startMs) * scale, (Math.min(toMs, clip.endMs) - clip.startMs) * scale) : []
   return (
-    <Control label={`Clip ${number}, ${facts.join(', ')}`} {...tap} style={[styles.clip, place]}>
+    <Control label={`Clip ${number}, ${facts.join(', ')}`} {...tap} onFocus={() => reveal([clip])} style={[styles.clip, place]}>
       <View style={[styles.film, { backgroundColor: tone.outline }]}>
         {pictures.map(left => <Image key={left} aria-hidden source={{ uri }} fadeDuration={0} style={[styles.picture, { left }]} />)}
         {place.width >= ROOM_FOR_FACTS && (

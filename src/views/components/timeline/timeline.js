@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -62,7 +62,8 @@ export function Timeline ({ selectedId, onPickClip }) {
 }
 
 const styles = StyleSheet.create({
-  timeline: { overflow: 'hidden' },
+  // A browser scrolls a box that only hides its overflow, to show what has the focus, and the playhead would go with it.
+  timeline: { overflow: Platform.select({ web: 'clip', default: 'hidden' }) },
   body: { paddingBottom: space.s },
   hint: { marginTop: space.xs, marginBottom: -space.s, paddingBottom: space.s, textAlign: 'center' }
 })

@@ -1,10 +1,10 @@
-import { useMemo } from 'react'
+import { useCallback, useEffect, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
-import { useSelector } from 'react-redux'
+import { useSelector, useStore } from 'react-redux'
 
-import { getPlayheadMs } from '@core/preview'
-import { getPauseCuts } from '@core/timeline'
+import { getIsPlaying, getPlayheadMs, previewActions } from '@core/preview'
+import { getPauseCuts, getPauseSearch } from '@core/timeline'
 import { TARGET, useTone } from '@styles'
 
 import { ClipTile } from './clip-tile'
@@ -20,13 +20,30 @@ function useView (width, scale) {
   return useMemo(() => ({ scale, fromMs: (page - 2) * halfScreenMs, toMs: (page + 2) * halfScreenMs }), [scale, page, halfScreenMs])
 }
 
+/** Gives a function that moves a paused playhead to the next of some spans, unless one of them is in sight. */
+function useReveal (width, scale) {
+  const store = useStore()
+  return useCallback(spans => {
+    const reachMs = width / 2 / scale
+    const playheadMs = getPlayheadMs(store.getState())
+    const inSight = spansIn(spans, { fromMs: playheadMs - reachMs, toMs: playheadMs + reachMs })
+    if (spans.length === 0 || inSight.length > 0 || getIsPlaying(store.getState())) return
+    store.dispatch(previewActions.seek((spans.find(({ startMs }) => startMs > playheadMs) ?? spans[0]).startMs))
+  }, [store, width, scale])
+}
+
 export function Track ({ plan: { clips, durationMs }, lanes, thumbnails, width, scale, scrub, selectedId, onPickClip }) {
   const tone = useTone()
   const view = useView(width, scale)
   const { ranges } = useSelector(getPauseCuts)
+  const { takes: pausesFound } = useSelector(getPauseSearch)
+  const reveal = useReveal(width, scale)
   const { centreMs } = scrub
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: width / 2 - TARGET - centreMs.value * scale }] }))
   const selected = clips.find(({ id }) => id === selectedId)
+
+  useEffect(() => reveal(ranges), [pausesFound])
+  useEffect(() => selected && reveal([selected]), [clips.indexOf(selected)])
 
   // The padding keeps the outermost trim handles inside the track.
   return (
@@ -34,12 +51,12 @@ export function Track ({ plan: { clips, durationMs }, lanes, thumbnails, width, 
       <Ruler scale={scale} fromMs={view.fromMs} toMs={Math.min(view.toMs, durationMs + 1)} />
       <View style={styles.clips}>
         {spansIn(clips, view).map(clip => (
-          <ClipTile key={clip.id} {...clip} number={clips.indexOf(clip) + 1} thumbnailPath={thumbnails.get(clip.takeId)} view={view} onPick={onPickClip} />
+          <ClipTile key={clip.id} {...clip} number={clips.indexOf(clip) + 1} thumbnailPath={thumbnails.get(clip.takeId)} view={view} onPick={onPickClip} reveal={reveal} />
         ))}
         {spansIn(ranges, view).map(range => (
           <View key={range.startMs} testID='pause' style={[styles.pause, placeSpan(range, scale), { backgroundColor: tone.accent }]} />
         ))}
-        {selected && <TrimFrame key={selected.id} clip={selected} scale={scale} scrub={scrub} />}
+        {selected && <TrimFrame key={selected.id} clip={selected} scale={scale} scrub={scrub} reveal={reveal} />}
       </View>
       <Lanes lanes={lanes} view={view} selectedId={selectedId} />
     </Animated.View>

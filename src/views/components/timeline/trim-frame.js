@@ -20,7 +20,7 @@ const STEP_MS = 100
 const INSIDE_END_MS = 50
 const NAMES = { inMs: 'Trim start', outMs: 'Trim end' }
 
-function Handle ({ clip, edge, x, scale, scrub, onSlide, onTrim }) {
+function Handle ({ clip, edge, x, scale, scrub, reveal, onSlide, onTrim }) {
   const tone = useTone()
   const [min, max] = useSelector(state => trimRanges(getProject(state), clip)[edge], shallowEqual)
   // The handle moves under the finger, so distances are measured on the screen.
@@ -43,6 +43,7 @@ function Handle ({ clip, edge, x, scale, scrub, onSlide, onTrim }) {
     <GestureDetector gesture={gesture}>
       <View
         {...adjustable({ label: NAMES[edge], value: clip[edge], min, max, text: formatSeconds(clip[edge]), onStep })}
+        onFocus={() => reveal([{ startMs: (x - GRIP_WIDTH) / scale, endMs: (x + GRIP_WIDTH) / scale }])}
         style={[styles.handle, isStart ? { left: x - TARGET, alignItems: 'flex-end' } : { left: x }]}
       >
         <View style={[styles.grip, isStart ? styles.startGrip : styles.endGrip, { backgroundColor: tone.selected }]}>
@@ -54,7 +55,7 @@ function Handle ({ clip, edge, x, scale, scrub, onSlide, onTrim }) {
 }
 
 /** The frame and handles of the selected clip. A drag moves only the frame and the preview; letting go trims. */
-export function TrimFrame ({ clip, scale, scrub }) {
+export function TrimFrame ({ clip, scale, scrub, reveal }) {
   const dispatch = useDispatch()
   const tone = useTone()
   const [draft, setDraft] = useState(null)
@@ -75,7 +76,7 @@ export function TrimFrame ({ clip, scale, scrub }) {
     scrub.release(edge === 'inMs' ? clip.startMs : reelTimeOf(sourceMs) - INSIDE_END_MS)
   }
 
-  const shared = { clip, scale, scrub, onSlide, onTrim }
+  const shared = { clip, scale, scrub, reveal, onSlide, onTrim }
   return (
     <>
       {lost && <View style={[styles.cover, placeSpan(lost, scale), { backgroundColor: tone.scrim }]} />}
