@@ -3,5 +3,5 @@ export { captionEdits } from './edits'
 export { captionsReducer } from './reducer'
 export { captionSagas } from './sagas'
 export {
-  getCanNudge, getCaptionRefusal, getCaptionRows, getCaptionTrack, getCaptioning, getHasEstimatedLines, getNewTakeCount, getShowsScript
+  getCaptionRefusal, getCaptionRows, getCaptionTrack, getCaptioning, getEditRefusal, getHasEstimatedLines, getNewTakeCount, getNudgeRefusal, getShowsScript
 } from './selectors'

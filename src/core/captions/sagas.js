@@ -21,13 +21,19 @@ function * makeCaptions ({ type, payload: { method } }) {
 
   const takes = yield select(getTakesToCaption, method)
   const takeIds = takes.map(({ id }) => id)
-  const editedCount = (yield select(getProject)).captionLines.count(line => line.edited && takeIds.includes(line.takeId))
+  const { captionLines, captionedBy } = yield select(getProject)
+  const editedCount = captionLines.count(line => line.edited && takeIds.includes(line.takeId))
   if (editedCount > 0 && type !== captionActions.REPLACEMENT_CONFIRMED) return yield put(captionActions.askReplacement(method, editedCount))
 
   const { source, lines, remark } = yield usesService ? call(captionFromSpeech, takes, method, account) : call(captionFromScript, takes)
   yield put(captionActions.made({ method, source, takeIds, lines }))
-  if (lines.length === 0) throw failure('no-speech', 'No speech was heard, so no captions were added.')
-  if (remark) yield put(noticeActions.show(remark))
+  if (lines.length > 0) return remark && (yield put(noticeActions.show(remark)))
+
+  // Takes that the other method had found silent too, such as B-roll, were not what the creator asked about.
+  const hasOthers = (yield select(getTakesToCaption, method)).some(({ id }) => !takeIds.includes(id))
+  const wereSilent = takeIds.every(id => captionedBy[id] && !captionLines.some(line => line.takeId === id))
+  if (hasOthers && wereSilent) return yield call(makeCaptions, captionActions.make(method))
+  throw failure('no-speech', 'No speech was heard, so no captions were added.')
 }
 
 function * syncCaptions () {

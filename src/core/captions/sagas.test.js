@@ -18,7 +18,7 @@ import { network } from '../../../test/support/phone/networking'
 import { evenWords, speech } from '../../../test/support/sample-speech'
 import * as jobs from '../../engine/sound/jobs'
 import { writeSoundFile } from '../../engine/sound/sound-file'
-import { captionActions, getCaptionRows, getCaptioning, getHasEstimatedLines, getNewTakeCount, getShowsScript } from '.'
+import { captionActions, getCaptionRows, getCaptioning, getEditRefusal, getHasEstimatedLines, getNewTakeCount, getShowsScript } from '.'
 
 // Jest has no codecs, so each take's sound is stored already decoded.
 jest.mock('../../engine/sound/decode', () => ({}))
@@ -112,6 +112,30 @@ test('generating again asks before it replaces an edited line, though a silent t
 
   await request(captionActions.confirmReplacement('en'))
   expect(textOfTake('a')).toBe(SAID.text)
+})
+
+test('after Use my script, one Generate captions the reel though it has a silent take', async () => {
+  open(scripted(makeProject({ a: TAKE_MS, silent: TAKE_MS }), { a: SAID.text, silent: SAID.text }))
+  await generate('script')
+  ai.transcribe = () => says('What was really said.')
+  await generate()
+  expect([shownError(), textOfTake('a')]).toEqual([null, 'What was really said.'])
+})
+
+test('a new silent take does not make Generate redo the others', async () => {
+  open(makeProject({ a: TAKE_MS, silent: TAKE_MS }, [makeLine('a', ['Kept', 500, 1900])]))
+  await generate()
+  expect([shownError().message, textOfTake('a')]).toEqual([expect.stringMatching(/No speech/), 'Kept'])
+})
+
+test('lines cannot be corrected while new ones are on their way', async () => {
+  let refusal
+  ai.transcribe = () => {
+    refusal = reel.select(getEditRefusal)
+    return says(SAID.text)
+  }
+  await generate()
+  expect([refusal, reel.select(getEditRefusal)]).toEqual([expect.stringMatching(/Wait/), null])
 })
 
 test('the upload is split only past ten minutes', async () => {

@@ -22,7 +22,11 @@ export const getCaptionRows = createSelector([getTimeline, getLines], (timeline,
   })
 }, { memoize: lruMemoize, argsMemoize: lruMemoize })
 
-export const getCanNudge = (state, row, direction) => nudgeRow(getProject(state), row, direction) !== getProject(state)
+/** Why lines cannot be corrected now, or null. The work under way would write over the correction. */
+export const getEditRefusal = state => getCaptioning(state).stage ? 'Wait for the captions to finish, or cancel' : null
+
+export const getNudgeRefusal = (state, row, direction) =>
+  getEditRefusal(state) ?? (nudgeRow(getProject(state), row, direction) === getProject(state) ? 'This line is at the edge of its clip' : null)
 
 const getTakesInReel = state => getProject(state).takes.filter(({ id }) => getTimeline(state).clipsByTake.has(id)).toArray()
 

@@ -11,7 +11,7 @@ let downloadUri = null
 
 async function openShareSheet ({ path, title }) {
   const shared = { files: [new File([await files.blob(path)], fileNameFor(title), { type: 'video/mp4' })] }
-  if (!navigator.canShare?.(shared)) throw failure('unsupported', 'This browser has no share sheet, so post the saved file from Instagram or YouTube.')
+  if (!navigator.canShare?.(shared)) throw failure('unsupported', 'This browser has no share sheet. A saved reel can be posted from Instagram or YouTube.')
   await navigator.share(shared).catch(error => {
     if (error.name !== 'AbortError') throw failure('share', 'The share sheet could not be opened.', { cause: error })
   })

@@ -18,11 +18,15 @@ export function LineList ({ rows }) {
   const [edited, setEdited] = useState(null)
   const spokenAt = useSelector(state => rowAt(rows, getPlayheadMs(state)))
   const isPlaying = useSelector(getIsPlaying)
+  const selectedAt = rows.findIndex(row => keyOf(row) === selectedKey)
 
   // The list follows the voice, unless the creator is at work on a line.
   useEffect(() => {
-    if (isPlaying && !selectedKey && spokenAt >= 0) list.current.scrollToIndex({ index: spokenAt, viewPosition: 0.3 })
+    if (isPlaying && selectedAt < 0 && spokenAt >= 0) list.current.scrollToIndex({ index: spokenAt, viewPosition: 0.3 })
   }, [spokenAt, isPlaying])
+
+  // A line's buttons open below it, which may be past the foot of the list. So may a note that makes the list shorter.
+  const showSelected = () => selectedAt >= 0 && list.current.scrollToIndex({ index: selectedAt, viewPosition: 0.5, animated: false })
 
   const scrollNear = ({ index, averageItemLength }) => list.current.scrollToOffset({ offset: index * averageItemLength })
 
@@ -31,9 +35,10 @@ export function LineList ({ rows }) {
       row={item}
       rowKey={keyOf(item)}
       isSpoken={index === spokenAt}
-      isSelected={keyOf(item) === selectedKey}
+      isSelected={index === selectedAt}
       onSelect={setSelectedKey}
       onEdit={setEdited}
+      onOpened={index === selectedAt ? showSelected : undefined}
     />
   )
 
@@ -46,6 +51,7 @@ export function LineList ({ rows }) {
         data={rows}
         keyExtractor={keyOf}
         renderItem={renderRow}
+        onLayout={showSelected}
         onScrollToIndexFailed={scrollNear}
         style={styles.list}
       />

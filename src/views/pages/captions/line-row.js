@@ -5,35 +5,30 @@ import { useDispatch, useSelector } from 'react-redux'
 import { Button } from '@components/button'
 import { Control } from '@components/control'
 import { Label } from '@components/label'
-import { captionActions, getCanNudge } from '@core/captions'
-import { formatDuration } from '@core/utils'
+import { captionActions, getEditRefusal, getNudgeRefusal } from '@core/captions'
+import { formatTenths } from '@core/utils'
 import { TARGET, space, useTone } from '@styles'
 
 import { showRow } from './show-row'
 
-/** 2140 -> "0:02.1" */
-function formatTenths (ms) {
-  const tenths = Math.round(ms / 100)
-  return `${formatDuration(tenths * 100)}.${tenths % 10}`
-}
-
 function NudgeButton ({ row, direction, label }) {
   const dispatch = useDispatch()
-  const canMove = useSelector(state => getCanNudge(state, row, direction))
+  const refusal = useSelector(state => getNudgeRefusal(state, row, direction))
   return (
     <Button
       label={label}
       name={`Nudge ${label}`}
-      reason={canMove ? null : 'This line is at the edge of its clip'}
+      reason={refusal}
       onPress={() => dispatch(captionActions.nudge(row, direction))}
       style={styles.tool}
     />
   )
 }
 
-export const LineRow = memo(function LineRow ({ row, rowKey, isSpoken, isSelected, onSelect, onEdit }) {
+export const LineRow = memo(function LineRow ({ row, rowKey, isSpoken, isSelected, onSelect, onEdit, onOpened }) {
   const dispatch = useDispatch()
   const tone = useTone()
+  const refusal = useSelector(state => isSelected && getEditRefusal(state))
   const start = formatTenths(row.startMs)
 
   function press () {
@@ -48,10 +43,10 @@ export const LineRow = memo(function LineRow ({ row, rowKey, isSpoken, isSelecte
         <Label style={styles.text}>{row.text}</Label>
       </Control>
       {isSelected && (
-        <View style={styles.tools}>
+        <View onLayout={onOpened} style={styles.tools}>
           <NudgeButton row={row} direction={-1} label='−0.1 s' />
           <NudgeButton row={row} direction={1} label='+0.1 s' />
-          <Button label='Edit' name='Edit line' icon='edit' onPress={() => onEdit(row)} style={styles.tool} />
+          <Button label='Edit' name='Edit line' icon='edit' reason={refusal} onPress={() => onEdit(row)} style={styles.tool} />
         </View>
       )}
     </View>

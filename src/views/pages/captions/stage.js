@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector, useStore } from 'react-redux'
 
 import { IconButton } from '@components/icon-button'
@@ -14,8 +15,8 @@ import { TARGET, space, useTone } from '@styles'
 import { rowAt, showRow } from './show-row'
 
 // What the header, the tabs, three lines and the buttons need; the preview has the rest, within these shares of the screen.
-const CONTROLS_HEIGHT = 390
-const SHARE_OF_SCREEN = { min: 0.3, max: 0.46 }
+const CONTROLS_HEIGHT = 360
+const SHARE_OF_SCREEN = { min: 0.3, max: 0.56 }
 
 function Clock () {
   const playhead = useSelector(state => formatDuration(getPlayheadMs(state)))
@@ -33,7 +34,8 @@ export function Stage ({ rows, wantsCaption }) {
   const dispatch = useDispatch()
   const store = useStore()
   const tone = useTone()
-  const { height } = useWindowDimensions()
+  const { top, bottom } = useSafeAreaInsets()
+  const height = useWindowDimensions().height - top - bottom
   const isPlaying = useSelector(getIsPlaying)
   const hasFootage = useSelector(getTimeline).clips.length > 0
 
@@ -61,7 +63,7 @@ export function Stage ({ rows, wantsCaption }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexDirection: 'row', paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.xs, gap: space.s },
+  stage: { flexDirection: 'row', paddingHorizontal: space.l, paddingVertical: space.xs, gap: space.s },
   picture: { flex: 1 },
   side: { minWidth: TARGET, justifyContent: 'flex-end' },
   clock: { alignItems: 'flex-end' }

@@ -5,12 +5,10 @@ import { Choice } from '@components/choice'
 import { Slider } from '@components/slider'
 import { Swatches } from '@components/swatches'
 import { previewActions } from '@core/preview'
-import { CAPTION_POSITION_PCT, CAPTION_SIZE_PT, CAPTION_STYLES, FONTS } from '@core/reel/fonts'
+import { CAPTION_POSITION_PCT, CAPTION_SIZE_PT, CAPTION_STYLES, FONT_OPTIONS } from '@core/reel/fonts'
 import { space } from '@styles'
 
 import { StyleTile } from './style-tile'
-
-const FONT_OPTIONS = FONTS.map(({ id, label }) => ({ value: id, label }))
 
 export function StylePanel ({ track, onChange }) {
   const dispatch = useDispatch()
@@ -43,7 +41,7 @@ export function StylePanel ({ track, onChange }) {
 
 const styles = StyleSheet.create({
   scroller: { flex: 1 },
-  panel: { paddingVertical: space.m, gap: space.m },
+  panel: { paddingTop: space.s, gap: space.s },
   inset: { paddingHorizontal: space.l },
   tiles: { flexDirection: 'row', gap: 6 },
   fonts: { flexWrap: 'nowrap' },

@@ -34,7 +34,7 @@ export function StyleTile ({ id, label, colour, isChosen, onPress }) {
 
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: space.xs },
-  sample: { height: 52, alignItems: 'center', justifyContent: 'center', borderWidth: 2, borderRadius: radius.m },
+  sample: { height: 44, alignItems: 'center', justifyContent: 'center', borderWidth: 2, borderRadius: radius.m },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
   word: { color: dark.text, fontSize: 13, fontWeight: '800' },
   name: { fontSize: 12, lineHeight: 15, textAlign: 'center' }

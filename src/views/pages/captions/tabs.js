@@ -27,5 +27,5 @@ export function Tabs ({ tabs, current, onChange }) {
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row' },
-  tab: { minHeight: TARGET + space.m, justifyContent: 'center', paddingHorizontal: space.m, borderBottomWidth: 2 }
+  tab: { minHeight: TARGET + space.s, justifyContent: 'center', paddingHorizontal: space.m, borderBottomWidth: 2 }
 })

@@ -6,6 +6,7 @@ import { Button } from '@components/button'
 import { Choice } from '@components/choice'
 import { Label } from '@components/label'
 import { Slider } from '@components/slider'
+import { getCaptioning } from '@core/captions'
 import { exportActions, getCoverTimeMs, getEstimatedBytes, getExport } from '@core/exports'
 import { previewActions } from '@core/preview'
 import { getTimeline } from '@core/projects'
@@ -40,6 +41,7 @@ export function Choices () {
   const dispatch = useDispatch()
   const { resolution, error } = useSelector(getExport)
   const bytes = useSelector(getEstimatedBytes)
+  const waiting = useSelector(state => getCaptioning(state).stage && 'Captions are still being made. Export when they are ready.')
   return (
     <>
       <CoverScrubber />
@@ -48,7 +50,8 @@ export function Choices () {
         <Label kind='time' colour='muted'>about {formatBytes(bytes)}</Label>
       </View>
       {error && <Label role='alert' kind='small' colour='danger'>{error}</Label>}
-      <Button label='Start export' kind='primary' onPress={() => dispatch(exportActions.start())} style={styles.start} />
+      {waiting && <Label role='status' kind='small' colour='muted'>{waiting}</Label>}
+      <Button label='Start export' kind='primary' reason={waiting} onPress={() => dispatch(exportActions.start())} style={styles.start} />
     </>
   )
 }
