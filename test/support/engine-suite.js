@@ -2,7 +2,7 @@
 const { existsSync, readFileSync, writeFileSync } = require('node:fs')
 
 const { expect } = require('./engine')
-const { levelDb, mean, probe, readFrame, readSound } = require('./media')
+const { ffmpeg, levelDb, mean, probe, readSound } = require('./media')
 const { BEEP_MS, findBeeps, makeNumbered, nameColour, readNumbered } = require('./numbered')
 const { buildProject, evenLine } = require('./seed')
 
@@ -11,6 +11,10 @@ const AWKWARD_TEXT = '</script> "it\'s" \\ \u2028 🎬'
 const range = (first, count, step = 1) => Array.from({ length: count }, (_, index) => first + index * step)
 const reel = (storage, ...takes) => storage.putProject(buildProject({ takes }))
 const exportTo = (engine, plan, options) => engine.run('exportReel', { plan, resolution: '1080p', coverTimeMs: 0, path: 'reel.mp4' }, options)
+
+// ffmpeg's usual conversion to RGB rounds down by a level or two, which would be counted against the export.
+const readLevels = (file, timeMs) => ffmpeg('-ss', timeMs / 1000, '-i', file, '-map', '0:V:0', '-frames:v', 1,
+  '-vf', 'scale=270:480:flags=area+accurate_rnd+full_chroma_int,format=rgb24', '-f', 'rawvideo', '-')
 
 /** Takes as phones make them: on their side, at 60 fps, with uneven timestamps, in mono at 44.1 kHz, or with no sound. */
 const phoneTakes = () => [
@@ -83,8 +87,8 @@ function describeEngine (test) {
       const differences = async (shown, atMs) => {
         await player.run('show', shown)
         await player.run('cue', { turn: 1, atMs })
-        const [previewed, exported] = [readFrame(await player.readCanvas(), 0), readFrame(storage.file('reel.mp4'), atMs - 1)]
-        const levels = [...previewed.rgb].map((level, index) => Math.abs(level - exported.rgb[index]))
+        const [previewed, exported] = [readLevels(await player.readCanvas(), 0), readLevels(storage.file('reel.mp4'), atMs - 1)]
+        const levels = [...previewed].map((level, index) => Math.abs(level - exported[index]))
         return { usual: mean(levels), share: levels.filter(level => level > 80).length / levels.length }
       }
 
