@@ -10,6 +10,8 @@ const constraintsFor = ({ deviceId, facingMode, zoom }, { resolution, fps }) => 
   width: { ideal: SHORT_SIDES[resolution] * 16 / 9 },
   height: { ideal: SHORT_SIDES[resolution] },
   frameRate: { ideal: fps },
+  // Chromium would otherwise crop an upright camera toward this landscape size: 1080x1920 to a square.
+  resizeMode: 'none',
   ...(zoom && { zoom })
 })
 
