@@ -10,13 +10,14 @@ const { createModelRunner } = require('../../src/core/vision/litert')
 
 const assets = path.join(__dirname, '../../dist/assets')
 
-// LiteRT expects a web worker, and warns that Node has no GPU.
+// LiteRT expects a web worker.
 globalThis.self = globalThis
+globalThis.navigator ??= {}
 globalThis.importScripts = () => {
   const script = readFileSync(path.join(assets, 'wasm/litert_wasm_compat_internal.js'), 'utf8')
   globalThis.ModuleFactory = compileFunction(`${script}\nreturn ModuleFactory`, ['require', '__dirname', '__filename'])(require, assets, __filename)
 }
-console.warn = console.debug = () => {}
+console.debug = () => {}
 
 const starting = import('@litertjs/core').then(litert => createModelRunner(litert, name => readFile(path.resolve(assets, name))))
 

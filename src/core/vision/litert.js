@@ -4,14 +4,20 @@
 // The build without relaxed SIMD, which WebKit lacks.
 const RUNTIME = 'wasm/litert_wasm_compat_internal'
 
+// LiteRT always asks for a high-performance GPU, which wakes one up or logs a warning, though these models run in WASM.
+// It has no option against that, so while it loads it is shown an adapter that has no device.
+const NO_GPU = { requestAdapter: async () => ({ limits: {}, features: new Set(), requestDevice: async () => null }) }
+
 async function startRuntime (litert, readAsset) {
   const [script, wasmBinary] = await Promise.all([readAsset(`${RUNTIME}.js`), readAsset(`${RUNTIME}.wasm`)])
   const url = URL.createObjectURL(new Blob([script], { type: 'text/javascript' }))
   // Emscripten takes its options from this global, and would report its routine start-up notes as errors.
   self.Module = { wasmBinary, printErr: console.debug }
+  Object.defineProperty(self.navigator, 'gpu', { value: NO_GPU, configurable: true })
   try {
     await litert.loadLiteRt(`${url}#.js`)
   } finally {
+    delete self.navigator.gpu
     URL.revokeObjectURL(url)
   }
 }
