@@ -8,6 +8,7 @@ import { navigationActions } from '@core/navigation'
 import { noticeActions } from '@core/notices'
 import { previewActions } from '@core/preview'
 import { getPlan, getProject } from '@core/projects'
+import { ensurePalmsTrimmed } from '@core/takes'
 import { failure, formatBytes, relaying } from '@core/utils'
 
 import { exportActions } from './actions'
@@ -46,6 +47,7 @@ function * exportReel () {
   try {
     yield put(previewActions.pause())
     yield call(clearExports)
+    yield call(ensurePalmsTrimmed)
     yield call(checkSpace)
     yield call(ensureFaces)
     yield call(encode, path)

@@ -3,6 +3,7 @@ import { call, fork, put, select, take, takeEvery } from 'redux-saga/effects'
 import { cameraActions } from '@core/camera/actions'
 import { getLiveMode } from '@core/camera/selectors'
 import { getScreen, navigationActions } from '@core/navigation'
+import { projectActions } from '@core/projects'
 import { clamp } from '@core/reel/numbers'
 import { settingsActions } from '@core/settings'
 import { takeActions } from '@core/takes/actions'
@@ -53,7 +54,8 @@ function * followTake ({ payload: { startedAt } }) {
     if ((yield select(getShot)).index !== shot.index) yield call(followCue)
   })
 
-  const { type } = yield take([takeActions.TAKE_ADDED, takeActions.SETTLED])
+  // Another reel may be opened while this one's take is being saved.
+  const { type } = yield take([takeActions.TAKE_ADDED, takeActions.SETTLED, projectActions.PROJECT_OPENED])
   if (type === takeActions.SETTLED) yield call(goTo, before)
 }
 

@@ -3,6 +3,7 @@ export const takeActions = {
   STOP_ASKED: 'TAKE_STOP_ASKED',
   DELETE_ASKED: 'TAKE_DELETE_ASKED',
   RESTORE_ASKED: 'TAKE_RESTORE_ASKED',
+  FINISH_ASKED: 'TAKE_FINISH_ASKED',
 
   COUNTED: 'TAKE_COUNTED',
   STARTING: 'TAKE_STARTING',
@@ -11,6 +12,7 @@ export const takeActions = {
   STOPPING: 'TAKE_STOPPING',
   STOPPED: 'TAKE_STOPPED',
   SETTLED: 'TAKE_SETTLED',
+  FINISHED: 'TAKE_FINISHED',
   STORAGE_MEASURED: 'TAKE_STORAGE_MEASURED',
 
   TAKE_ADDED: 'TAKE_ADDED',
@@ -27,6 +29,11 @@ export const takeActions = {
 
   /** Undoes a Delete Last Take of this visit to the Camera. */
   restore: takeId => ({ type: takeActions.RESTORE_ASKED, payload: { takeId } }),
+
+  /** Answered by `finished`, once each of the open reel's takes has had its stills and its trim, or has failed to. */
+  finish: () => ({ type: takeActions.FINISH_ASKED }),
+
+  finished: () => ({ type: takeActions.FINISHED }),
 
   counted: secondsLeft => ({ type: takeActions.COUNTED, payload: { secondsLeft } }),
 

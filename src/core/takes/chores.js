@@ -1,5 +1,5 @@
 import { buffers } from 'redux-saga'
-import { actionChannel, call, put, select, take } from 'redux-saga/effects'
+import { actionChannel, all, call, put, select, take } from 'redux-saga/effects'
 
 import { lifecycleActions } from '@core/lifecycle'
 import { navigationActions } from '@core/navigation'
@@ -36,6 +36,17 @@ function * finishTakes () {
   }
 }
 
+function * finishAndAnswer () {
+  yield call(finishTakes)
+  yield put(takeActions.finished())
+}
+
+/** Returns once no clip is still waiting to lose the palm that stopped its take. */
+export function * ensurePalmsTrimmed () {
+  if (!(yield select(getTakes)).some(take => take.palmAtMs !== null && isUnfinished(take))) return
+  yield all([take(takeActions.FINISHED), put(takeActions.finish())])
+}
+
 function * recoverTakes () {
   const unfinished = yield call(journal.list)
   yield call(trash.empty)
@@ -69,6 +80,7 @@ function * enterOrLeave ({ screen }, deleted) {
 const CHORES = {
   [lifecycleActions.STARTED]: recoverTakes,
   [takeActions.SETTLED]: finishTakes,
+  [takeActions.FINISH_ASKED]: finishAndAnswer,
   [takeActions.TAKE_DELETED]: discard,
   [takeActions.RESTORE_ASKED]: restore,
   [navigationActions.SCREEN_SHOWN]: enterOrLeave

@@ -40,7 +40,8 @@ function withFacts (take, playable) {
   return take.merge(Object.fromEntries(sized), {
     durationMs: Math.floor(durationMs),
     resolution: resolutionOf(width, height),
-    fps: nominalFps(fps),
+    // A busy machine delivers frames in bursts, which a short file reads as a higher rate than the camera's.
+    fps: Math.min(take.fps, nominalFps(fps)),
     hdr,
     ...(playable.length === 1 && { backOffsetMs: 0 })
   })

@@ -1,4 +1,5 @@
 export { takeActions } from './actions'
+export { ensurePalmsTrimmed } from './chores'
 export { takeEdits } from './edits'
 export { takesReducer } from './reducer'
 export {

@@ -4,7 +4,7 @@ import { getIsCameraWanted } from '@core/camera/selectors'
 import { TIMEOUTS_MS, attempt, until } from '@core/camera/waits'
 import { chimeActions } from '@core/chimes/actions'
 import { files } from '@core/files'
-import { noticeActions } from '@core/notices'
+import { getNotices, noticeActions } from '@core/notices'
 import { palmActions } from '@core/palm/actions'
 
 import { takeActions } from './actions'
@@ -33,6 +33,8 @@ function * saveTake ({ take: recorded, endedBy, cause }) {
 
 function * makeTake () {
   if (!(yield call(countDown))) return []
+  // Notices lie over the script's first lines.
+  for (const { text } of yield select(getNotices)) yield put(noticeActions.dismiss(text))
   const outcome = yield call(recordTake)
   yield put(takeActions.stopped(outcome.endedBy))
   if (!outcome.cause) yield put(chimeActions.play('stopped'))

@@ -3,8 +3,10 @@ import { app, devices, disk } from '../../../test/support/simulated-app'
 import fs from 'node:fs'
 
 import { cameraActions, getLiveMode } from '@core/camera'
+import { exportActions } from '@core/exports'
 import { palmActions } from '@core/palm/actions'
-import { CaptionLine, projectActions } from '@core/projects'
+import { CaptionLine, Project, projectActions } from '@core/projects'
+import { prompterActions } from '@core/prompter'
 import { settingsActions } from '@core/settings'
 
 import { STORAGE_LOW, getCountdown, getElapsedMs, getIsNearLimit, getRecordBlock, getTakePhase, takeActions } from '.'
@@ -88,6 +90,44 @@ describe('recording', () => {
     await raisePalm()
     expect([takes()[0].durationMs, ...clipEnds()]).toEqual([6000, outMs])
     expect(fs.readFileSync(disk.pathOf(takes()[0].lastFramePath), 'utf8')).toBe(String(outMs - 1))
+  })
+
+  test('an export that is started straight after a palm stop waits for the trim', async () => {
+    devices.behave = name => name === 'decodeSound' ? { ms: 3000 } : {}
+    await raisePalm()
+    await app.pass(8990)
+    await raisePalm()
+    await app.show('Export')
+    await app.send(exportActions.start(), 4000)
+    expect(devices.callsTo('exportReel').map(({ plan }) => plan.durationMs)).toEqual([4900])
+  })
+
+  test('frames that came in a burst do not make it a 60 fps take', async () => {
+    devices.behave = name => name === 'finish' ? { ms: 100 } : {}
+    await app.startTake()
+    await app.pass(1000)
+    const file = disk.pathOf(devices.recording.paths.front)
+    await app.send(takeActions.stop())
+    fs.writeFileSync(file, JSON.stringify({ ...JSON.parse(fs.readFileSync(file, 'utf8')), fps: 52 }))
+    await app.pass(200)
+    expect(takes()).toMatchObject([{ fps: 30 }])
+  })
+
+  test('no notice is left over the script when a take starts', async () => {
+    await app.recordTake()
+    await app.send(takeActions.deleteLast())
+    await app.startTake()
+    expect([app.get(getTakePhase), ...app.said()]).toEqual(['recording'])
+  })
+
+  test('a take that is saved after its reel was left does not move the next reel\'s script', async () => {
+    await app.send(prompterActions.write('[selfie]\nOne\n[selfie]\nTwo'))
+    await app.send(prompterActions.chooseShot(1))
+    devices.behave = name => name === 'probe' ? { ms: 1000 } : {}
+    await app.recordTake()
+    await app.show('Projects')
+    await app.send(projectActions.opened(Project({ id: 'next' })), 2000)
+    expect([app.project().script.at, takes().length, (await app.stored()).takes.size]).toEqual([0, 0, 1])
   })
 })
 

@@ -2,7 +2,7 @@ import { getCameraError, getIsCameraReady } from '@core/camera/selectors'
 import { LIMITS } from '@core/projects/limits'
 import { getProject } from '@core/projects/selectors'
 
-import { getTakePhase } from './phase'
+import { getIsLockedByTake, getTakePhase } from './phase'
 
 export { getIsTakeRunning, getTakePhase } from './phase'
 
@@ -33,7 +33,7 @@ export const getIsStorageSpent = state => state.takes.freeBytes < RESERVE_BYTES
 /** Why a take cannot start now, or null. */
 export function getRecordBlock (state) {
   const { takes, clips } = getProject(state)
-  if (getTakePhase(state) !== 'idle') return getTakePhase(state) === 'saving' ? 'Saving the take' : 'A take is under way'
+  if (getTakePhase(state) !== 'idle') return getIsLockedByTake(state) ? 'A take is under way' : 'Saving the take'
   if (!getIsCameraReady(state)) return getCameraError(state)?.message ?? 'Waiting for the camera'
   if (getIsStorageLow(state)) return STORAGE_LOW
   if (takes.size >= LIMITS.takes) return `A reel holds at most ${LIMITS.takes} takes.`
