@@ -13,7 +13,7 @@ const { NO_SHARED_DATA, hasSharedData, sharedData, sharedTool } = require('../su
 
 const RATE = 16000
 const UPPER_LEFT = { x: 0, y: 0, width: 0.5, height: 0.45 }
-const BUBBLE = { x: 0.68, y: 0.22, width: 0.16, height: 0.08 }
+const BUBBLE = { x: 0.68, y: 0.4375, width: 0.16, height: 0.08 }
 
 // Each take speaks one phrase of the recording, between these times in seconds.
 const TAKES = [
@@ -105,7 +105,7 @@ test('the core job, hands-free: three modes by palm, captions from a service, an
   const ends = clips.map((_, index) => clips.slice(0, index + 1).reduce((sum, { inMs, outMs }) => sum + outMs - inMs, 0))
   const lastFrames = ends.map(endMs => readFrame(file, endMs - 100))
   expect(lastFrames.map(frame => closestPicture(frame, references, UPPER_LEFT))).toEqual(['front, mirrored', 'back', 'back'])
-  const inBubble = portrait('mp4', scenes.front, 'hflip,crop=360:360,scale=130:130,pad=360:640:208:102')
+  const inBubble = portrait('mp4', scenes.front, 'hflip,crop=360:360,scale=130:130,pad=360:640:208:242')
   expect(closestPicture(lastFrames[2], { back: references.back, front: readFrame(inBubble, 1000) }, BUBBLE)).toBe('front')
 
   await app.open()

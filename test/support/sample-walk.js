@@ -6,7 +6,7 @@ const { levelDb, meanColour, probe, readFrame, readSound } = require('./media')
 const { highlightIn } = require('./reel-reading')
 
 const CORNER = { x: 0.05, y: 0.85, width: 0.2, height: 0.1 }
-const BUBBLE = { x: 0.7, y: 0.23, width: 0.12, height: 0.06 }
+const BUBBLE = { x: 0.7, y: 0.4475, width: 0.12, height: 0.06 }
 
 async function recordByButtons (app, mode, seconds) {
   await app.radio(mode).click()

@@ -35,7 +35,7 @@ export const cameraActions = {
 
   openSettings: () => ({ type: cameraActions.SETTINGS_ASKED }),
 
-  /** Any of `layout`, `bubbleRect` and `dividerPct`. Values are brought into range. */
+  /** Any of `layout`, `bubbleRect` and `dividerPct`. Values are brought into range, and a null `bubbleRect` sends the inset home. */
   changeLayout: change => ({ type: cameraActions.LAYOUT_CHANGED, payload: { change } }),
 
   swap: () => ({ type: cameraActions.SWAPPED }),

@@ -6,13 +6,16 @@ import { cameraActions } from './actions'
 // Each layout keeps its own inset, so trying another does not undo a drag.
 export const FIRST_ARRANGEMENT = { layout: FIRST_LAYOUT.layout, insets: {}, dividerPct: FIRST_LAYOUT.dividerPct, swapped: false }
 
+// As far down the frame as an inset can reach and stay clear of captions in their default place.
+const ABOVE_CAPTIONS = 0.58
+
 // Finer than a 4K pixel, and it keeps a take's layout events small.
 const rounded = value => Math.round(value * 1e4) / 1e4
 
 const roundedRect = ({ x, y, width, height }) => ({ x: rounded(x), y: rounded(y), width: rounded(width), height: rounded(height) })
 
 function rearrange (arrangement, { layout = arrangement.layout, bubbleRect, dividerPct = arrangement.dividerPct }) {
-  const moved = bubbleRect && LAYOUTS[layout].inset && { [layout]: roundedRect(fitInset(layout, bubbleRect)) }
+  const moved = bubbleRect !== undefined && LAYOUTS[layout].inset && { [layout]: bubbleRect && roundedRect(fitInset(layout, bubbleRect)) }
   return { ...arrangement, layout, insets: { ...arrangement.insets, ...moved }, dividerPct: rounded(clamp(dividerPct, ...DIVIDER_RANGE)) }
 }
 
@@ -27,8 +30,14 @@ export function arrangementReducer (arrangement, { type, payload }) {
   }
 }
 
+/** Where an inset lies until it is dragged. The script would be printed over its usual place, and so over the creator's face. */
+function homeOf (layout, isScriptShown) {
+  const usual = fitInset(layout)
+  return isScriptShown ? { ...usual, y: rounded(ABOVE_CAPTIONS - usual.height) } : usual
+}
+
 /** The arrangement in the shape of a layout event, without its time. */
-export function layoutOf ({ layout, insets, dividerPct, swapped }) {
-  const bubbleRect = LAYOUTS[layout].inset ? insets[layout] ?? fitInset(layout) : FIRST_LAYOUT.bubbleRect
+export function layoutOf ({ layout, insets, dividerPct, swapped }, isScriptShown) {
+  const bubbleRect = LAYOUTS[layout].inset ? insets[layout] ?? homeOf(layout, isScriptShown) : FIRST_LAYOUT.bubbleRect
   return { layout, bubbleRect, dividerPct, swapped }
 }

@@ -2,6 +2,7 @@
 import { BUILT_IN, app, devices } from '../../../test/support/simulated-app'
 
 import { getInputId, microphoneActions } from '@core/microphone'
+import { prompterActions } from '@core/prompter'
 
 import { cameraActions, describeQuality, getLayout, getLenses, getLiveMode, getQuality } from '.'
 
@@ -64,6 +65,19 @@ test('the mode, the layout and the zoom outlive the Editor and a restart', async
   await app.launch()
   await app.openCamera()
   expect([app.get(getLiveMode), app.get(getLayout), devices.settings.back.zoom]).toEqual(['dual', layout, 3])
+})
+
+test('an inset lies below a script until it is dragged, and the take has it where it was shown', async () => {
+  const top = () => app.get(getLayout).bubbleRect.y
+  await choose('dual')
+  expect(top()).toBe(0.16)
+  await app.send(prompterActions.write('Look at this.'))
+  expect([top(), (await app.recordTake()).layoutEvents[0].bubbleRect.y]).toEqual([0.3775, 0.3775])
+
+  await app.send(cameraActions.changeLayout({ bubbleRect: { x: 0.1, y: 0.1, width: 0.36 } }))
+  expect(top()).toBe(0.1)
+  await app.send(cameraActions.changeLayout({ bubbleRect: null }))
+  expect(top()).toBe(0.3775)
 })
 
 test('the chosen microphone carries on, gives way when unplugged, and returns when it is back', async () => {

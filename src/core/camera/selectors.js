@@ -1,6 +1,7 @@
 import { getIsForeground } from '@core/lifecycle/selectors'
 import { getInputRequest } from '@core/microphone/selectors'
 import { getScreen } from '@core/navigation/selectors'
+import { getIsScriptShown } from '@core/prompter/selectors'
 import { getSettings } from '@core/settings/selectors'
 import { getIsLockedByTake } from '@core/takes/phase'
 import { createLatestSelector } from '@core/utils'
@@ -41,7 +42,7 @@ export const getQuality = state => getCamera(state).session?.quality ?? null
 /** The lens that is watched for a palm, or null when the palm is off or was given up. */
 export const getPalmLens = state => getCamera(state).session?.asked.palmLens ?? null
 
-export const getLayout = createLatestSelector([field('arrangement')], layoutOf)
+export const getLayout = createLatestSelector([field('arrangement'), getIsScriptShown], layoutOf)
 
 export const getIsCameraWanted = state => getScreen(state) === 'Camera' && getIsForeground(state)
 

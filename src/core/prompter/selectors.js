@@ -32,6 +32,9 @@ export const getShot = createLatestSelector([getShots, getScript], (shots, { at,
   return { ...shot, index, count, finished, mode: count ? override?.mode ?? shot.cue : null }
 })
 
+/** Whether the teleprompter is on and has something to show. */
+export const getIsScriptShown = state => getIsPrompterOn(state) && (getShot(state).count > 0 || getShot(state).words.length > 0)
+
 /** Whether cues drive the camera just now. */
 export const getIsCued = state => getIsPrompterOn(state) && getShot(state).count > 0 && !getShot(state).finished
 

@@ -13,6 +13,8 @@ const PRESSED = { opacity: 0.6 }
 export function Control ({ label, reason, onPress, style, ...props }) {
   const dispatch = useDispatch()
   const explain = () => dispatch(noticeActions.show(reason))
+  // The chosen one of a locked set still has to be read.
+  const isChosen = props.role === 'radio' && props['aria-checked']
   // A browser sends a disabled button no click, but it does send pointer events.
   const disabled = Platform.select({
     web: { disabled: true, onPointerUp: explain },
@@ -24,7 +26,7 @@ export function Control ({ label, reason, onPress, style, ...props }) {
       aria-label={label}
       {...props}
       {...(reason ? disabled : { onPress })}
-      style={({ pressed }) => [style, reason ? DIMMED : pressed && PRESSED]}
+      style={({ pressed }) => [style, reason ? !isChosen && DIMMED : pressed && PRESSED]}
     />
   )
 }

@@ -35,7 +35,7 @@ export function NoticeStack () {
 
   return (
     <ToneContext value={dark}>
-      <View style={[styles.stack, { top: top + TARGET + space.l }]}>
+      <View style={[styles.stack, { top: top + TARGET + space.s }]}>
         {isNewest && notices.map(notice => <Notice key={notice.text} notice={notice} />)}
       </View>
     </ToneContext>

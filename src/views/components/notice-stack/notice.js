@@ -37,7 +37,7 @@ export function Notice ({ notice }) {
 const styles = StyleSheet.create({
   notice: {
     pointerEvents: 'box-none',
-    minHeight: TARGET,
+    minHeight: TARGET + space.s,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,

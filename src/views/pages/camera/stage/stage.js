@@ -6,7 +6,7 @@ import { StoredImage } from '@components/stored-image'
 import { getLiveMode } from '@core/camera'
 import { getSettings } from '@core/settings'
 import { getTakePhase, getTakes } from '@core/takes'
-import { dark, radius } from '@styles'
+import { dark } from '@styles'
 
 import { Panes } from './panes'
 import { useStageGesture } from './use-stage-gesture'
@@ -41,6 +41,6 @@ export function Stage ({ frame, lensChoice }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { overflow: 'hidden', borderRadius: radius.l, backgroundColor: dark.raised },
+  stage: { overflow: 'hidden', backgroundColor: dark.raised },
   ghost: { position: 'absolute', inset: 0, pointerEvents: 'none', opacity: GHOST_OPACITY }
 })

@@ -6,7 +6,7 @@ import { Icon } from '@components/icon'
 import { Label } from '@components/label'
 import { ScriptLines } from '@components/script-lines'
 import { navigationActions } from '@core/navigation'
-import { getIsPrompterOn, getRollingSince, getScript, getScroll, getShot } from '@core/prompter'
+import { getIsPrompterOn, getIsScriptShown, getRollingSince, getScript, getScroll, getShot } from '@core/prompter'
 import { getIsTakeRunning } from '@core/takes'
 import { space } from '@styles'
 
@@ -29,11 +29,9 @@ function Words ({ shot, width }) {
   return <ScriptLines key={shot.from} {...{ scroll, fontSize, width, rollingSince }} />
 }
 
-const getIsEmpty = state => getShot(state).count === 0 && getShot(state).words.length === 0
-
 /** The script, one shot at a time. Its words take no touches, so an inset beneath them can still be dragged. */
 export function Teleprompter ({ width }) {
-  const isShown = useSelector(state => getIsPrompterOn(state) && !getIsEmpty(state))
+  const isShown = useSelector(getIsScriptShown)
   const shot = useSelector(getShot)
   return isShown && (
     <View role='group' aria-label='Script' style={styles.strip}>
@@ -46,7 +44,7 @@ export function Teleprompter ({ width }) {
 /** Stands where the script will be. */
 export function AddScript () {
   const dispatch = useDispatch()
-  const isShown = useSelector(state => getIsPrompterOn(state) && getIsEmpty(state) && !getIsTakeRunning(state))
+  const isShown = useSelector(state => getIsPrompterOn(state) && !getIsScriptShown(state) && !getIsTakeRunning(state))
   return isShown && <Button icon='edit' label='Add a script' onPress={() => dispatch(navigationActions.go('Script'))} style={[PLATE, styles.add]} />
 }
 

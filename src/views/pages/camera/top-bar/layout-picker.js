@@ -35,7 +35,7 @@ export function LayoutTray () {
   const chosen = useSelector(getLayoutName)
   const { name: chosenName, inset } = LAYOUTS[chosen]
   // The way back for an inset that was left out of reach, under the controls.
-  const choose = layout => dispatch(cameraActions.changeLayout(layout === chosen && inset ? { bubbleRect: inset } : { layout }))
+  const choose = layout => dispatch(cameraActions.changeLayout(layout === chosen && inset ? { bubbleRect: null } : { layout }))
   return (
     <View style={styles.tray}>
       <View role='radiogroup' aria-label='Layout' style={styles.tiles}>
