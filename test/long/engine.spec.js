@@ -2,12 +2,22 @@ const { execFileSync } = require('node:child_process')
 
 const { expect, startEngine, test } = require('../support/engine')
 const { exportTo, range, reel } = require('../support/engine-suite')
-const { makeVideo, probe, readSound } = require('../support/media')
+const { made, makeVideo, probe, readSound } = require('../support/media')
 const { BEEP_MS, findBeeps, makeNumbered, readNumbered } = require('../support/numbered')
 const { evenLine } = require('../support/seed')
 const { hasSharedData, sharedTool } = require('../support/shared-data')
 
 const FRAME_MS = 1000 / 30
+
+test('a take whose picture ends early lasts as long as its sound, on its last frame', async ({ engine }) => {
+  const front = made('mp4', '-i', makeNumbered(), '-i', makeNumbered({ seconds: 2 }), '-map', '0:v', '-map', '1:a', '-c', 'copy')
+  const plan = reel(engine, { front, durationMs: 2000, clips: [{ inMs: 0, outMs: 2000 }] })
+  const { durationMs } = await engine.run('probe', { path: Object.values(plan.takes)[0].front.path })
+  expect(Math.abs(durationMs - 2000)).toBeLessThan(FRAME_MS)
+
+  await exportTo(engine, plan)
+  expect(readNumbered(engine.file('reel.mp4')).map(({ number }) => number)).toEqual([...range(0, 30), ...Array(30).fill(29)])
+})
 
 test('after 20 takes of odd lengths, no seam shows or clicks, and the sound is within a frame of the picture', async ({ engine }) => {
   const kinds = [
