@@ -8,6 +8,7 @@ import { cameraActions, getLenses, getLiveMode } from '@core/camera'
 import { clamp } from '@core/reel/numbers'
 import { TARGET, dark, radius, space } from '@styles'
 
+import { getChosenLens } from '../use-lens-choice'
 import { ExposureSlider } from './exposure-slider'
 import { Meter } from './meter'
 import { PalmHint } from './palm-hint'
@@ -23,8 +24,9 @@ function ZoomButton ({ zoom, abilities: { minZoom, maxZoom }, onChange }) {
 }
 
 /** What lies over the foot of the footage: exposure and zoom for the chosen lens, the swap in Dual, and the meter. */
-export function Instruments ({ lensChoice: { lens, isExposureOpen, setExposureOpen } }) {
+export function Instruments ({ lensChoice: { touched, isExposureOpen, setExposureOpen } }) {
   const dispatch = useDispatch()
+  const lens = useSelector(state => getChosenLens(state, touched))
   const { zoom, exposure, abilities } = useSelector(state => getLenses(state)[lens])
   const isDual = useSelector(getLiveMode) === 'dual'
   const adjust = change => dispatch(cameraActions.adjust(lens, change))
