@@ -30,14 +30,14 @@ export function arrangementReducer (arrangement, { type, payload }) {
   }
 }
 
-/** Where an inset lies until it is dragged. The script would be printed over its usual place, and so over the creator's face. */
-function homeOf (layout, isScriptShown) {
+/** Where an inset lies until it is dragged. A script is printed over its usual place, so one that holds the creator's face goes lower. */
+function homeOf (layout, makesWay) {
   const usual = fitInset(layout)
-  return isScriptShown ? { ...usual, y: rounded(ABOVE_CAPTIONS - usual.height) } : usual
+  return makesWay ? { ...usual, y: rounded(ABOVE_CAPTIONS - usual.height) } : usual
 }
 
 /** The arrangement in the shape of a layout event, without its time. */
 export function layoutOf ({ layout, insets, dividerPct, swapped }, isScriptShown) {
-  const bubbleRect = LAYOUTS[layout].inset ? insets[layout] ?? homeOf(layout, isScriptShown) : FIRST_LAYOUT.bubbleRect
+  const bubbleRect = LAYOUTS[layout].inset ? insets[layout] ?? homeOf(layout, isScriptShown && !swapped) : FIRST_LAYOUT.bubbleRect
   return { layout, bubbleRect, dividerPct, swapped }
 }

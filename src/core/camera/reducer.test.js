@@ -67,7 +67,7 @@ test('the mode, the layout and the zoom outlive the Editor and a restart', async
   expect([app.get(getLiveMode), app.get(getLayout), devices.settings.back.zoom]).toEqual(['dual', layout, 3])
 })
 
-test('an inset lies below a script until it is dragged, and the take has it where it was shown', async () => {
+test('the inset with the creator\'s face lies below a script until it is dragged, and the take has it where it was shown', async () => {
   const top = () => app.get(getLayout).bubbleRect.y
   await choose('dual')
   expect(top()).toBe(0.16)
@@ -78,6 +78,8 @@ test('an inset lies below a script until it is dragged, and the take has it wher
   expect(top()).toBe(0.1)
   await app.send(cameraActions.changeLayout({ bubbleRect: null }))
   expect(top()).toBe(0.3775)
+  await app.send(cameraActions.swap())
+  expect(top()).toBe(0.16)
 })
 
 test('the chosen microphone carries on, gives way when unplugged, and returns when it is back', async () => {
