@@ -2,7 +2,7 @@
 import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native'
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import styleAttributes from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes'
 
 import { getIsCameraReady } from '@core/camera'
@@ -45,6 +45,8 @@ function faultsOf ({ type, props: { style, role, ...props }, children }) {
     ...styles.filter(([, value]) => /^(NaN|-?Infinity|[\d.]+(px|r?em|v[hw]))$/.test(value)).map(([name, value]) => `${name} is ${value}`),
     ...WHOLE_NUMBERS.filter(name => !Number.isInteger(props[name] ?? 0)).map(name => `${name} is ${props[name]}`),
     ...role && !ROLES.includes(role) ? [`the role ${role} is unknown`] : [],
+    ...Platform.OS === 'ios' && type === 'Modal' ? ['a Modal cannot follow or cover another'] : [],
+    ...Platform.OS === 'android' && CONTROLS.includes(role) && props.accessibilityState.disabled === undefined ? [`a ${role} that was disabled would stay so`] : [],
     ...children?.flatMap(faultsIn) ?? []
   ]
 }

@@ -52,16 +52,25 @@ export const type = async (label, text) => fireEvent.changeText(await until(() =
 
 export const sees = text => until(() => screen.queryAllByText(text)[0], text)
 
-/** Gives the store, and `quit()`. */
-export function launch () {
-  const store = createAppStore()
-  const { unmount } = render(<Root store={store} />)
+function mount (store) {
+  const views = render(<Root store={store} />)
   // From here React renders when the sagas tell it to, as it does on a phone.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false
+  return views
+}
+
+/** Gives the store, `quit()`, and `rebuild()`, which mounts the views afresh as Android does for a new activity. */
+export function launch () {
+  const store = createAppStore()
+  let views = mount(store)
   return {
     store,
+    rebuild () {
+      views.unmount()
+      views = mount(store)
+    },
     async quit () {
-      unmount()
+      views.unmount()
       // A phone would end the process. Here the services must be left to close the devices.
       store.dispatch(navigationActions.shown('Projects'))
       while (cameras.on().length > 0 || audio.recorders.size > 0) await pause(POLL_MS)

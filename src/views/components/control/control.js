@@ -6,6 +6,9 @@ import { noticeActions } from '@core/notices'
 const DIMMED = { opacity: 0.4 }
 const PRESSED = { opacity: 0.6 }
 
+// Android leaves a view disabled until it is told otherwise, and a disabled view takes no touch.
+const ENABLED = Platform.OS === 'android' && { 'aria-disabled': false }
+
 /**
  * Anything that is pressed. Given a `reason`, it is disabled, and a tap on it says that reason.
  * Other props (`role`, `aria-checked`, `onLongPress`) go to the Pressable.
@@ -25,7 +28,7 @@ export function Control ({ label, reason, onPress, style, ...props }) {
       role='button'
       aria-label={label}
       {...props}
-      {...(reason ? disabled : { onPress })}
+      {...(reason ? disabled : { ...ENABLED, onPress })}
       style={({ pressed }) => [style, reason ? !isChosen && DIMMED : pressed && PRESSED]}
     />
   )

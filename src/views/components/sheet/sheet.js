@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -7,13 +7,15 @@ import { Label } from '@components/label'
 import { NoticeStack } from '@components/notice-stack'
 import { COLUMN_WIDTH, radius, space, useTone } from '@styles'
 
+import { Layer } from './layer'
+
 /** A panel over the foot of the screen. It is open for as long as it is mounted. */
 export function Sheet ({ title, onClose, children }) {
   const tone = useTone()
   const { top, bottom } = useSafeAreaInsets()
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      {/* A modal is a window of its own on Android, outside the app's gesture root. */}
+    <Layer label={title} onClose={onClose}>
+      {/* The layer is a window of its own on Android, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.screen}>
         <KeyboardAvoidingView behavior='padding' style={[styles.screen, { paddingTop: top + space.xxl, backgroundColor: tone.scrim }]}>
           <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -29,7 +31,7 @@ export function Sheet ({ title, onClose, children }) {
         </KeyboardAvoidingView>
         <NoticeStack />
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   )
 }
 

@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native'
 import { StatusBar } from 'react-native'
-import { useDispatch, useSelector } from 'react-redux'
+import { useSelector, useStore } from 'react-redux'
 
 import { EmptyState } from '@components/empty-state'
 import { JobEngine } from '@components/job-engine'
@@ -16,9 +16,16 @@ function ScreenStatusBar () {
 }
 
 export function AppShell () {
-  const dispatch = useDispatch()
   const navigator = useNavigationContainerRef()
+  const store = useStore()
   const phase = useSelector(getLaunchPhase)
+  const report = () => store.dispatch(navigationActions.shown(navigator.getCurrentRoute().name))
+
+  function attach () {
+    navigationService.attach(navigator)
+    // Android rebuilds the views when the font size or language changes. The store lives on, but the stack starts afresh.
+    if (getScreen(store.getState()) !== navigator.getCurrentRoute().name) report()
+  }
 
   if (phase === 'starting') return null
   if (phase === 'elsewhere') {
@@ -31,8 +38,8 @@ export function AppShell () {
       <NavigationContainer
         ref={navigator}
         documentTitle={{ enabled: false }}
-        onReady={() => navigationService.attach(navigator)}
-        onStateChange={() => dispatch(navigationActions.shown(navigator.getCurrentRoute().name))}
+        onReady={attach}
+        onStateChange={report}
       >
         <Routes />
       </NavigationContainer>

@@ -10,6 +10,7 @@ import { FRAME_ASPECT } from '@core/reel/geometry'
 import { clamp } from '@core/reel/numbers'
 
 import { Announcer } from './announcer'
+import { BackLock } from './back-lock'
 import { CameraFailure } from './camera-failure'
 import { Badges, Dock, Instruments } from './dock'
 import { SelfTimer } from './self-timer'
@@ -63,6 +64,7 @@ export function CameraPage () {
       </View>
       <SelfTimer />
       <Announcer />
+      <BackLock />
       {isShown && <StayAwake />}
     </View>
   )
