@@ -16,6 +16,7 @@ import { audio } from '../support/phone/audio'
 import { photos } from '../support/phone/camera-roll'
 import { disk } from '../support/phone/disk'
 import { MARK, encodeFootage } from '../support/phone/footage'
+import { giving } from '../support/phone/frame'
 import { cameras } from '../support/phone/vision-camera'
 import { hasSharedData, sharedData } from '../support/shared-data'
 
@@ -122,7 +123,7 @@ test('a script, three modes, captions and an export reach Photos, and the reel i
 
 function frameOf (...source) {
   const { buffer } = new Uint8Array(ffmpeg(...source, '-vf', 'scale=300:300,pad=360:640:30:100:gray', '-frames:v', 1, '-pix_fmt', 'rgba', '-f', 'rawvideo', '-'))
-  return { width: 360, height: 640, bytesPerRow: 4 * 360, pixelFormat: 'rgb-rgba-8-bit', orientation: 'up', isMirrored: false, getPixelBuffer: () => buffer, dispose () {} }
+  return { width: 360, height: 640, bytesPerRow: 4 * 360, pixelFormat: 'rgb-rgba-8-bit', orientation: 'up', isMirrored: false, ...giving(() => buffer), dispose () {} }
 }
 
 const withPictures = hasSharedData ? test : test.skip

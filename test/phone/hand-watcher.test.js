@@ -3,6 +3,7 @@ import { subscribe } from '@core/palm/sightings'
 import { createHandOutput } from '@core/palm/watcher'
 
 import { ffmpeg } from '../support/media'
+import { giving } from '../support/phone/frame'
 import { isIos } from '../support/phone/platform'
 import { hasSharedData, sharedData } from '../support/shared-data'
 
@@ -19,7 +20,7 @@ function film (source, { orientation, isMirrored }) {
   const filters = `scale=200:200,format=rgba,pad=${WIDTH}:${HEIGHT}:20:100:gray,${isMirrored ? 'hflip' : 'null'},${SENSOR[orientation]},pad=iw+${ROW_PADDING}`
   const bytes = ffmpeg(...source, '-vf', filters, '-frames:v', 1, '-pix_fmt', order, '-f', 'rawvideo', '-')
   const { buffer } = new Uint8Array(bytes)
-  return { width, height, bytesPerRow: 4 * (width + ROW_PADDING), pixelFormat: `rgb-${order}-8-bit`, orientation, isMirrored, getPixelBuffer: () => buffer }
+  return { width, height, bytesPerRow: 4 * (width + ROW_PADDING), pixelFormat: `rgb-${order}-8-bit`, orientation, isMirrored, ...giving(() => buffer) }
 }
 
 const FRONT = isIos() ? { orientation: 'up', isMirrored: false } : { orientation: 'right', isMirrored: true }
@@ -61,7 +62,7 @@ test('an empty picture is clear only once all of it has been searched, by the wa
 })
 
 test('a frame that cannot be read is reported, and still given back', async () => {
-  const broken = { ...film(EMPTY_ROOM, BACK), getPixelBuffer () { throw new Error('This Frame does not contain a Pixel Buffer!') } }
+  const broken = { ...film(EMPTY_ROOM, BACK), ...giving(() => { throw new Error('This Frame does not contain a Pixel Buffer!') }) }
   expect(await stream(broken, hasEnded)).toEqual([{ error: 'This Frame does not contain a Pixel Buffer!' }])
 })
 

@@ -37,8 +37,11 @@ function loadModels () {
 
 function look (search, frame, models) {
   'worklet'
+  // On Android the frame's own buffer stays locked until it is garbage collected, long after the camera has taken it
+  // back; its one plane needs no lock. On iOS an RGB frame has no planes.
+  const pixels = frame.getPlanes()[0] ?? frame
   beginLook(search, toPicture({
-    buffer: frame.getPixelBuffer(),
+    buffer: pixels.getPixelBuffer(),
     width: frame.width,
     height: frame.height,
     bytesPerRow: frame.bytesPerRow,
