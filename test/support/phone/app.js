@@ -1,6 +1,7 @@
 // The whole app as a phone runs it, on the real clock, driven by the names that a screen reader would say.
 import { fireEvent, render, screen } from '@testing-library/react-native'
 
+import { cameraService } from '@core/camera/service'
 import { navigationActions } from '@core/navigation'
 import { createAppStore } from '@core/store'
 import { Root } from '@views/root'
@@ -74,6 +75,9 @@ export function launch () {
       // A phone would end the process. Here the services must be left to close the devices.
       store.dispatch(navigationActions.shown('Projects'))
       while (cameras.on().length > 0 || audio.recorders.size > 0) await pause(POLL_MS)
+      // The cameras go off before their session is taken down, which must not outlast the test.
+      await cameraService.close()
+      await pause(POLL_MS)
       store.close()
     }
   }
