@@ -27,4 +27,4 @@ function installWithApt (names) {
 
 const installTestPrograms = () => installWithApt([!findChromium() && 'chromium', !findProgram('ffmpeg') && 'ffmpeg'].filter(Boolean))
 
-module.exports = { installPackages, installTestPrograms, installWithApt }
+module.exports = { installPackages, installTestPrograms }
