@@ -133,6 +133,11 @@ test('acceptance 5: Delete Last Take leaves two takes of three, and the third on
   expect((await screen.savedProject(2)).clips.map(({ takeId }) => takeId)).toEqual([takes[0].id, takes[1].id])
   expect(await filesOf(takes[1])).toHaveLength(4)
 
+  await app.button('Undo').click()
+  await expect(page.getByText('3 takes', { exact: true })).toBeVisible()
+  await expect(app.button('Undo')).toBeHidden()
+  await app.button('Delete Last Take').click()
+  await expect.poll(() => app.list('trash')).toHaveLength(5)
   await app.button('Next').click()
   await expect.poll(() => app.list('trash')).toEqual([])
 })

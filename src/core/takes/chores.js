@@ -16,8 +16,6 @@ import { trash } from './trash'
 
 const BUSY = 'Wait until this take is saved.'
 
-const describeDeletion = ({ rows }) => `Take ${rows.takes[0][0] + 1} deleted`
-
 /** The strip answers at once. The files follow in their turn. */
 export function * deleteLastTake () {
   if ((yield select(getTakePhase)) !== 'idle') return yield put(noticeActions.show(BUSY))
@@ -26,7 +24,7 @@ export function * deleteLastTake () {
   const parts = partsOf(project, project.takes.last())
   yield put(takeActions.deleted(parts))
   yield put(projectActions.save())
-  yield put(noticeActions.show(describeDeletion(parts), { label: 'Undo', action: takeActions.restore(parts.take.id) }))
+  yield put(noticeActions.show(`Take ${project.takes.size} deleted`))
 }
 
 function * finishTakes () {
@@ -61,8 +59,7 @@ function * discard (parts, deleted) {
 function * restore ({ takeId }, deleted) {
   const parts = deleted.get(takeId)
   if (!parts) return
-  const undo = { label: 'Undo', action: takeActions.restore(takeId) }
-  if ((yield select(getTakePhase)) !== 'idle') return yield put(noticeActions.show(BUSY, undo))
+  if ((yield select(getTakePhase)) !== 'idle') return yield put(noticeActions.show(BUSY))
   yield call(trash.takeOut, parts.take)
   deleted.delete(takeId)
   yield put(takeActions.restored(parts))
@@ -72,7 +69,6 @@ function * restore ({ takeId }, deleted) {
 function * enterOrLeave ({ screen }, deleted) {
   if (screen === 'Camera') return yield call(finishTakes)
   if (deleted.size === 0) return
-  for (const parts of deleted.values()) yield put(noticeActions.dismiss(describeDeletion(parts)))
   deleted.clear()
   yield call(trash.empty)
 }

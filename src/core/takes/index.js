@@ -10,6 +10,7 @@ export {
   getIsStorageLow,
   getIsTakeRunning,
   getRecordBlock,
+  getRestorableId,
   getTakePhase,
   getTakes,
   getTakesLengthMs

@@ -1,5 +1,7 @@
 import { Record } from 'immutable'
 
+import { navigationActions } from '@core/navigation/actions'
+
 import { takeActions } from './actions'
 
 const Takes = Record({
@@ -7,7 +9,8 @@ const Takes = Record({
   secondsLeft: 0,
   elapsedMs: 0,
   limitMs: 0,
-  freeBytes: Infinity
+  freeBytes: Infinity,
+  deletedIds: [] // on this visit to the Camera, oldest first
 }, 'Takes')
 
 export function takesReducer (state = Takes(), { type, payload }) {
@@ -26,7 +29,13 @@ export function takesReducer (state = Takes(), { type, payload }) {
     case takeActions.STOPPED:
       return state.set('phase', 'saving')
     case takeActions.SETTLED:
-      return Takes({ freeBytes: state.freeBytes })
+      return Takes({ freeBytes: state.freeBytes, deletedIds: state.deletedIds })
+    case takeActions.TAKE_DELETED:
+      return state.update('deletedIds', ids => [...ids, payload.take.id])
+    case takeActions.TAKE_RESTORED:
+      return state.update('deletedIds', ids => ids.filter(id => id !== payload.take.id))
+    case navigationActions.SCREEN_SHOWN:
+      return payload.screen === 'Camera' ? state : state.delete('deletedIds')
     default:
       return state
   }

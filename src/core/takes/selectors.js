@@ -19,6 +19,9 @@ export const getTakes = state => getProject(state).takes
 
 export const getTakesLengthMs = state => getTakes(state).reduce((total, take) => total + take.durationMs, 0)
 
+/** The deleted take that Undo would bring back, or null. */
+export const getRestorableId = ({ takes: { deletedIds } }) => deletedIds[deletedIds.length - 1] ?? null
+
 /** Seconds left, or 0 outside a countdown. */
 export const getCountdown = state => state.takes.secondsLeft
 

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { Button } from '@components/button'
 import { IconButton } from '@components/icon-button'
 import { navigationActions } from '@core/navigation'
-import { getIsTakeRunning, getTakePhase, takeActions } from '@core/takes'
+import { getIsTakeRunning, getRestorableId, getTakePhase, takeActions } from '@core/takes'
 import { dark, space } from '@styles'
 
 import { getHasTakes } from '../selectors'
@@ -21,6 +21,7 @@ export function Dock () {
   const dispatch = useDispatch()
   const isTakeRunning = useSelector(getIsTakeRunning)
   const reason = useSelector(whyNoTake)
+  const restorableId = useSelector(getRestorableId)
   return (
     <>
       <View style={styles.strip}>
@@ -29,8 +30,9 @@ export function Dock () {
         <View style={isTakeRunning && styles.hidden}><TakeStrip /></View>
       </View>
       <View style={styles.actions}>
-        <View style={styles.side}>
-          {!isTakeRunning && <IconButton icon='backspace' size={20} label='Delete Last Take' reason={reason} onPress={() => dispatch(takeActions.deleteLast())} style={styles.delete} />}
+        <View style={[styles.side, styles.start]}>
+          {!isTakeRunning && <IconButton icon='backspace' size={20} label='Delete Last Take' reason={reason} onPress={() => dispatch(takeActions.deleteLast())} style={styles.round} />}
+          {!isTakeRunning && restorableId && <IconButton icon='undo' size={20} label='Undo' onPress={() => dispatch(takeActions.restore(restorableId))} style={styles.round} />}
         </View>
         <Shutter />
         <View style={styles.side}>
@@ -45,7 +47,8 @@ const styles = StyleSheet.create({
   strip: { pointerEvents: 'box-none', height: 58, justifyContent: 'center' },
   hidden: { display: 'none' },
   actions: { pointerEvents: 'box-none', flexDirection: 'row', alignItems: 'center', paddingTop: 2, paddingBottom: space.m },
-  side: { pointerEvents: 'box-none', flex: 1, alignItems: 'center' },
-  delete: { backgroundColor: dark.glass },
+  side: { pointerEvents: 'box-none', flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  start: { justifyContent: 'flex-start' },
+  round: { marginLeft: space.l, backgroundColor: dark.glass },
   next: { paddingHorizontal: space.xl, borderColor: dark.selected }
 })
