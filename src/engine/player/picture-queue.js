@@ -6,8 +6,10 @@ import { createSurface } from '../picture/artist'
 import { closeScene, readScenes } from '../picture/scenes'
 
 const PREVIEW_FPS = 30
-const QUEUED_PICTURES = 12
-const READY_PICTURES = 4
+const QUEUED_PICTURES = 14
+const READY_PICTURES = 7
+// With less than this in hand, the next cut would empty the queue.
+const SAFE_LEAD_MS = 280
 // Past this, decoding cannot catch up frame by frame, and jumps ahead of the playhead.
 const HOPELESS_MS = 400
 const JUMP_MS = 500
@@ -18,6 +20,7 @@ export function createPictureQueue ({ footage, plan: whole, size, fromMs, nowMs,
   const queued = []
   const spare = []
   let onTaken = () => {}
+  let isReady = false
   let onReady
   const ready = new Promise(resolve => { onReady = resolve })
   signal.addEventListener('abort', () => onTaken())
@@ -26,7 +29,8 @@ export function createPictureQueue ({ footage, plan: whole, size, fromMs, nowMs,
     const ctx = spare.pop() ?? createSurface(size)
     await getArtist().drawPictures(ctx, scene)
     queued.push({ ctx, timeMs: scene.timeMs })
-    if (queued.length >= READY_PICTURES) onReady()
+    isReady ||= queued.length >= READY_PICTURES || nowMs() > fromMs
+    if (isReady) onReady()
   }
 
   /** Returns the frame to carry on from. */
@@ -34,8 +38,8 @@ export function createPictureQueue ({ footage, plan: whole, size, fromMs, nowMs,
     let hasSkipped = false
     for await (const scene of readScenes(footage, plan, first)) {
       const lateMs = nowMs() - scene.timeMs
-      // Late pictures are dropped, but never two in a row, so that a slow device still shows movement.
-      hasSkipped = lateMs > 0 && !hasSkipped
+      // A device that falls behind draws every other picture until it has caught up, which is smoother than a stall.
+      hasSkipped = isReady && lateMs > -SAFE_LEAD_MS && !hasSkipped
       try {
         if (!hasSkipped && !signal.aborted) await enqueue(scene)
       } finally {
