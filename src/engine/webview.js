@@ -1,5 +1,6 @@
 // The WebView's side of the phone's bridge. Only strings cross it: messages as JSON, and bytes as base64.
 import { createEngine } from './engine'
+import { countSpentMessage } from './spent-messages'
 
 const PIECE_BYTES = 1 << 20
 // How many characters String.fromCharCode takes at once without overflowing the stack.
@@ -45,5 +46,8 @@ export function serveWebView (post) {
     post: message => post(JSON.stringify(message)),
     canvas: document.querySelector('canvas')
   })
-  return text => engine.receive(JSON.parse(text))
+  return text => {
+    engine.receive(JSON.parse(text))
+    countSpentMessage(text)
+  }
 }
