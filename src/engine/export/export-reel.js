@@ -28,17 +28,21 @@ async function * paintFrames (host, plan, painters) {
   }
 }
 
-async function encode (host, plan, painters, file, { progress, signal }) {
+async function encode (host, plan, painters, opening, { progress, signal }) {
+  let file
   const mixer = createMixer(host, plan)
   const frames = countFrames(plan)
   const windowFrames = SOUND_WINDOW_SECONDS * plan.fps
   const addSound = async first =>
     file.addSound(await mixer.render(frameStartMs(plan, first), frameStartMs(plan, Math.min(frames, first + windowFrames))))
 
-  await file.start()
   let frame = 0
   let sounding
   for await (const image of paintFrames(host, plan, painters)) {
+    file ??= await opening.catch(error => {
+      image.close()
+      throw error
+    })
     await file.addPicture(image)
     signal.throwIfAborted()
     // Each window of sound is encoded beside its pictures, so neither track piles up in memory.
@@ -59,12 +63,21 @@ export async function exportReel (host, { plan, resolution, coverTimeMs, path },
   const aborted = aborting(signal)
   const painters = hirePainters(host, plan, size)
   let file
-  try {
-    const preparing = Promise.all([chooseEncoding(resolution, plan.fps), drawStill(host, plan, coverTimeMs ?? 0, COVER_WIDTH), host.remove(path)])
-    const [encoding, cover] = await Promise.race([preparing, aborted])
+  let hasFailed = false
+
+  async function openFile () {
+    const [encoding, cover] = await Promise.all([chooseEncoding(resolution, plan.fps), drawStill(host, plan, coverTimeMs ?? 0, COVER_WIDTH), host.remove(path)])
+    if (hasFailed) throw new Error('The export ended before its file was opened')
     file = createReelFile(host, { path, plan, encoding, cover })
-    await Promise.race([encode(host, plan, painters, file, { progress, signal }), aborted])
+    await file.start()
+    return file
+  }
+
+  try {
+    // The first frames are painted while the encoder is tried and the cover is drawn.
+    await Promise.race([encode(host, plan, painters, held(openFile()), { progress, signal }), aborted])
   } catch (error) {
+    hasFailed = true
     await file?.discard()
     throw error
   } finally {

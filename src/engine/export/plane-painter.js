@@ -2,7 +2,7 @@
 // A camera that fills the frame pixel for pixel needs no drawing, so its planes go straight to the encoder, and only
 // what the artist draws over it is converted.
 import { isHdr } from '../picture/hdr'
-import { blendOver, isKnownMatrix, mirrorPlanes } from './planes'
+import { blendOver, halvePlanes, isKnownMatrix, mirrorPlanes } from './planes'
 
 // Text is first drawn this many times smaller, to see where it falls.
 const SKETCH_SCALE = 12
@@ -14,13 +14,15 @@ const WHOLE = { x: 0, y: 0, width: 1, height: 1 }
 
 const createSheet = (width, height) => new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })
 
+const isPlainPlanes = ({ format, visibleRect, displayWidth }, size) =>
+  format === 'I420' && visibleRect.width === size.width && visibleRect.height === size.height && displayWidth === size.width
+
 /** The colour space of a scene's bottom picture if that can go to the encoder as it is; otherwise null. */
 export function passableColours ({ look }, { panes: [{ rect, picture: { image, rotation } }] }, size) {
-  const { colorSpace, visibleRect } = image
+  const { colorSpace } = image
   const isUntouched = look.clearSkin === 0 && look.reelLook === 0 && rotation === 0 && rect.width * rect.height === 1
-  const fits = visibleRect.width === size.width && visibleRect.height === size.height && image.displayWidth === size.width
-  const isPlain = image.format === 'I420' && !isHdr(colorSpace) && isKnownMatrix(colorSpace.matrix)
-  return IS_CHROMIUM && isUntouched && fits && isPlain ? colorSpace.toJSON() : null
+  const isPlain = isPlainPlanes(image, size) && !isHdr(colorSpace) && isKnownMatrix(colorSpace.matrix)
+  return IS_CHROMIUM && isUntouched && isPlain ? colorSpace.toJSON() : null
 }
 
 /** The rect, from 0 to 1, around all that is drawn on a sheet; null if it is clear. */
@@ -49,11 +51,23 @@ function toEvenPixels ({ x, y, width, height }, size) {
 /** Every frame comes out in `colorSpace`, since a file has only one. A scene that cannot pass is drawn and converted whole. */
 export function createPlanePainter (artist, plan, size, colorSpace) {
   const planes = new Uint8ClampedArray(size.width * size.height * 1.5)
+  const half = new Uint8Array(planes.length / 4)
   const sheet = createSheet(size.width, size.height)
   const sketch = createSheet(size.width / SKETCH_SCALE, size.height / SKETCH_SCALE)
 
+  /** A small inset has its picture halved first, which leaves the canvas a quarter as much to turn into RGB. */
+  async function shrink ({ rect, picture }) {
+    const { image, rotation } = picture
+    if (rotation !== 0 || Math.max(rect.width, rect.height) > 0.5 || !isPlainPlanes(image, size)) return
+    await image.copyTo(planes)
+    halvePlanes(planes, size, half)
+    picture.image = new VideoFrame(half, { format: 'I420', codedWidth: size.width / 2, codedHeight: size.height / 2, colorSpace: image.colorSpace.toJSON(), timestamp: 0 })
+    image.close()
+  }
+
   /** Copies the bottom picture and draws the rest on the sheet. Returns the rects that were drawn in. */
   async function drawOver ([bottom, ...layers], scene) {
+    for (const layer of layers) await shrink(layer)
     await bottom.picture.image.copyTo(planes)
     if (bottom.flip !== bottom.picture.flip) mirrorPlanes(planes, size)
     await artist.drawFrame(sheet, { ...scene, panes: layers })

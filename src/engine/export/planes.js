@@ -56,3 +56,23 @@ export function blendOver (planes, { width, height }, { matrix, fullRange }, ima
     }
   }
 }
+
+const EVERY_OTHER_BYTE = 0x00FF00FF
+
+/** Averages each 2×2 block into `half`, two blocks at a time, so the width must divide by 8 and the height by 4. */
+export function halvePlanes (planes, { width, height }, half) {
+  const from = new Uint32Array(planes.buffer)
+  const to = new Uint16Array(half.buffer)
+  const lumaWords = width * height / 4
+  for (let row = 0, out = 0; row < 1.5 * lumaWords;) {
+    const rowWords = row < lumaWords ? width / 4 : width / 8
+    for (let at = row; at < row + rowWords; at++) {
+      const upper = from[at]
+      const lower = from[at + rowWords]
+      const sums = (upper & EVERY_OTHER_BYTE) + (upper >>> 8 & EVERY_OTHER_BYTE) + (lower & EVERY_OTHER_BYTE) + (lower >>> 8 & EVERY_OTHER_BYTE)
+      const means = sums + 0x00020002 >>> 2 & EVERY_OTHER_BYTE
+      to[out++] = means | means >>> 8
+    }
+    row += 2 * rowWords
+  }
+}

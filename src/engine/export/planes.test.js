@@ -1,4 +1,4 @@
-import { blendOver, mirrorPlanes } from './planes'
+import { blendOver, halvePlanes, mirrorPlanes } from './planes'
 
 const SIZE = { width: 24, height: 2 }
 const LIMITED_709 = { matrix: 'bt709', fullRange: false }
@@ -22,4 +22,12 @@ test.each([
   const planes = blackPlanes()
   blendOver(planes, SIZE, colorSpace, square(rgba), 4, 0)
   expect([...planes]).toEqual(Object.assign([...blackPlanes()], { 4: luma, 5: luma, 28: luma, 29: luma, 50: blue, 62: red }))
+})
+
+test('halving averages each 2×2 block of each plane', () => {
+  const planes = Uint8Array.from({ length: 48 }, (_, index) => 255 - 5 * index)
+  const half = new Uint8Array(12)
+  halvePlanes(planes, { width: 8, height: 4 }, half)
+  const block = (at, rowBytes) => Math.round((planes[at] + planes[at + 1] + planes[at + rowBytes] + planes[at + rowBytes + 1]) / 4)
+  expect([...half]).toEqual([...[0, 2, 4, 6, 16, 18, 20, 22].map(at => block(at, 8)), ...[32, 34, 40, 42].map(at => block(at, 4))])
 })
