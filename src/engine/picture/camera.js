@@ -12,11 +12,27 @@ function toPixels ({ x, y, width, height }, canvas) {
   return { x: left, y: top, width: right - left, height: bottom - top }
 }
 
+// An inset has the rim that it has on the Camera. That also covers the clip's edge, which an offscreen canvas leaves jagged.
+const RIM_SHARE = 0.005
+
+/** Sets the path to the pane's edge, or to the middle of its rim. */
+function traceEdge (ctx, { x, y, width, height }, radius) {
+  const inward = radius > 0 ? RIM_SHARE * ctx.canvas.width / 2 : 0
+  ctx.beginPath()
+  ctx.roundRect(x + inward, y + inward, width - 2 * inward, height - 2 * inward, radius * ctx.canvas.width - inward)
+}
+
 function clipTo (ctx, box, radius) {
   if (box.width === ctx.canvas.width && box.height === ctx.canvas.height) return
-  ctx.beginPath()
-  ctx.roundRect(box.x, box.y, box.width, box.height, radius * ctx.canvas.width)
+  traceEdge(ctx, box, radius)
   ctx.clip()
+}
+
+function drawRim (ctx, box, radius) {
+  traceEdge(ctx, box, radius)
+  ctx.strokeStyle = '#FFFFFF'
+  ctx.lineWidth = RIM_SHARE * ctx.canvas.width
+  ctx.stroke()
 }
 
 /** Draws an image centred on the origin. Only its middle, of the size `seen`, has to appear. */
@@ -58,4 +74,6 @@ export function drawCamera (ctx, { rect, radius, flip, picture }, retouch) {
   brightenHdr(ctx, image.colorSpace)
   retouch?.(centred.scale(upright.width, upright.height).translate(-0.5, -0.5))
   ctx.restore()
+
+  if (radius > 0) drawRim(ctx, box, radius)
 }
