@@ -22,7 +22,7 @@ export const getPlan = createLatestSelector(
   (timeline, ...parts) => makePlan(Object.fromEntries(PLANNED.map((name, index) => [name, parts[index]])), timeline)
 )
 
-export const getSummaries = state => state.summaries
+const getSummaries = state => state.summaries
 
 /** Newest first, or null while they are being read. */
 export const getReelList = createSelector([getSummaries], summaries => summaries && [...summaries.values()]

@@ -1,7 +1,7 @@
 // Source time is a time in a take; reel time is a time in the finished reel. Both are in milliseconds.
 import { clamp, firstPast, groupBy } from './numbers'
 
-export const clipLengthMs = ({ inMs, outMs, speed }) => (outMs - inMs) / speed
+const clipLengthMs = ({ inMs, outMs, speed }) => (outMs - inMs) / speed
 
 /** Lays the clips end to end, leaving out those whose footage is missing. */
 export function makeTimeline (takes, projectClips) {

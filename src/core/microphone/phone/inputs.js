@@ -16,7 +16,7 @@ const KINDS = [
 ]
 
 /** `{ inputs, inputId }`. Android names no route; its video recorder uses the built-in microphone. */
-export async function readRoute () {
+async function readRoute () {
   const { availableInputs, currentInputs } = await AudioManager.getDevicesInfo()
   const inputs = KINDS.flatMap(([kind, categories]) => {
     const found = availableInputs.filter(({ category }) => categories.includes(category)).map(({ id, name }) => ({ id, name, kind }))

@@ -13,7 +13,7 @@ import { space, useTone } from '@styles'
 import { lanesOf } from './lanes'
 import { Playhead } from './playhead'
 import { ReorderRow } from './reorder-row'
-import { Track } from './track'
+import { SlidingStrip } from './sliding-strip'
 import { useReorder } from './use-reorder'
 import { useScrub } from './use-scrub'
 import { useZoom } from './use-zoom'
@@ -46,7 +46,7 @@ export function Timeline ({ selectedId, onPickClip }) {
           <View>
             <GestureDetector gesture={reorder.gesture}>
               <View style={styles.body}>
-                <Track {...{ plan, lanes, thumbnails, width, scale, scrub, selectedId, onPickClip }} />
+                <SlidingStrip {...{ plan, lanes, thumbnails, width, scale, scrub, selectedId, onPickClip }} />
                 <Playhead durationMs={durationMs} />
                 {lanes.length === 0 && (
                   <Label kind='small' colour='muted' style={[styles.hint, { backgroundColor: tone.ground }]}>Tap a clip to edit it. Hold one to move it.</Label>

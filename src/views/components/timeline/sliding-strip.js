@@ -32,7 +32,7 @@ function useReveal (width, scale) {
   }, [store, width, scale])
 }
 
-export function Track ({ plan: { clips, durationMs }, lanes, thumbnails, width, scale, scrub, selectedId, onPickClip }) {
+export function SlidingStrip ({ plan: { clips, durationMs }, lanes, thumbnails, width, scale, scrub, selectedId, onPickClip }) {
   const tone = useTone()
   const view = useView(width, scale)
   const { ranges } = useSelector(getPauseCuts)
