@@ -7,7 +7,7 @@ const FILL = 'position:absolute;inset:0;width:100%;height:100%;'
 
 /** One lens's picture: its video, over a canvas that keeps the last frame, because a stopped track turns black. */
 function createScreen (lens) {
-  const held = document.createElement('canvas')
+  const held = Object.assign(document.createElement('canvas'), { width: 0 })
   const video = Object.assign(document.createElement('video'), { muted: true, playsInline: true, autoplay: true })
   held.style.cssText = video.style.cssText = `${FILL}object-fit:cover`
 
@@ -31,7 +31,11 @@ function createScreen (lens) {
     /** Resolves with the frame's size once `track` has shown one. */
     show: (track, signal) => new Promise((resolve, reject) => {
       signal.throwIfAborted()
-      const onShown = () => resolve({ width: video.videoWidth, height: video.videoHeight })
+      function onShown () {
+        resolve({ width: video.videoWidth, height: video.videoHeight })
+        // A video that has just been uncovered can reach the screen a paint late, so something must lie under it.
+        if (held.width === 0) hold(new VideoFrame(video))
+      }
       // A frame that is only loaded can still paint blank once. A hidden page paints nothing, so there loaded has to do.
       video.requestVideoFrameCallback(onShown)
       video.onloadeddata = () => document.hidden && onShown()
@@ -44,12 +48,18 @@ function createScreen (lens) {
     /** Lets go of `track`. With `holdFrame` its last frame stays, unless the track has already ended. */
     release (track, holdFrame) {
       if (video.srcObject?.getVideoTracks()[0] !== track) return
-      if (holdFrame && track.readyState === 'live' && video.readyState >= video.HAVE_CURRENT_DATA) {
-        const frame = new VideoFrame(video)
-        // Copied just before the next paint, by when the next camera is already opening.
-        requestAnimationFrame(() => hold(frame))
-      }
-      video.srcObject = null
+      const stream = video.srcObject
+      const letGo = () => { if (video.srcObject === stream) video.srcObject = null }
+      if (!holdFrame || track.readyState !== 'live' || video.readyState < video.HAVE_CURRENT_DATA) return letGo()
+
+      // The video is painted apart from the page, so it stays, paused, until the copy is on the screen.
+      const frame = new VideoFrame(video)
+      video.pause()
+      // Copied just before the next paint, by when the next camera is already opening.
+      requestAnimationFrame(() => {
+        hold(frame)
+        requestAnimationFrame(letGo)
+      })
     },
 
     /** Puts the picture in `parent`, and returns a function that takes it out and forgets the held frame. */
